@@ -1,0 +1,90 @@
+const { ios: purposeStrings } = require('./locales/native/en.json');
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#006CD5';
+const DARK_BRAND_COLOR = '#004A91';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Taxwren',
+  slug: 'taxwren',
+  scheme: 'taxwren',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
+  ios: {
+    bundleIdentifier: 'com.taxwren.app',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: 'com.taxwren.app',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
+    ],
+  },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: purposeStrings.NSCalendarsUsageDescription,
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: purposeStrings.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: purposeStrings.NSCameraUsageDescription,
+        photosPermission: purposeStrings.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: purposeStrings.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: purposeStrings.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: purposeStrings.NSFaceIDUsageDescription }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { image: './assets/mark.png', backgroundColor: DARK_BRAND_COLOR },
+      },
+    ],
+  ],
+};

@@ -1,0 +1,10 @@
+import { z } from './zod';
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    retryAfterSeconds: z.optional(z.int()),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,0 +1,51 @@
+import express, { type Express, type RequestHandler, Router } from 'express';
+
+import { registerCardRoutes } from './card/routes';
+import { registerCustomerRoutes } from './customers/routes';
+import type { ServerDependencies } from './dependencies';
+import { requireBackOfficeKey, requireUser } from './http/authentication';
+import { sendErrorResponse } from './http/errorHandler';
+import { createNotFoundError } from './http/httpError';
+import type { RouteRegistrar, Routers } from './http/routers';
+import { registerPageRoutes } from './pages/routes';
+import { registerSignInRoutes } from './signIn/routes';
+
+const ROUTE_REGISTRARS: RouteRegistrar[] = [
+  registerSignInRoutes,
+  registerCustomerRoutes,
+  registerCardRoutes,
+  registerPageRoutes,
+];
+
+const setResponseHeaders: RequestHandler = (_request, response, next) => {
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  next();
+};
+
+const rejectUnknownRoute: RequestHandler = (request) => {
+  throw createNotFoundError('route', `${request.method} ${request.path}`);
+};
+
+export function createApi(dependencies: ServerDependencies): Express {
+  const routers: Routers = {
+    publicRouter: Router(),
+    userRouter: Router(),
+    backOfficeRouter: Router(),
+  };
+  for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(routers, dependencies);
+
+  const api = express().disable('x-powered-by').disable('etag');
+  api.use(setResponseHeaders);
+  // Cloud Functions parses the body first, so each route enforces its own size limits too.
+  api.use(express.json({ limit: '100kb' }), express.raw({ type: '*/*', limit: '10mb' }));
+  api.use(routers.publicRouter);
+  api.use(
+    '/back-office',
+    requireBackOfficeKey(dependencies.backOfficeKey),
+    routers.backOfficeRouter,
+    rejectUnknownRoute,
+  );
+  api.use(requireUser(dependencies.auth), routers.userRouter, rejectUnknownRoute);
+  api.use(sendErrorResponse);
+  return api;
+}

@@ -1,0 +1,106 @@
+import { randomInt } from 'node:crypto';
+
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+import { LINK_CODE_ALPHABET, LINK_CODE_LENGTH, normalizeLinkCode } from '@/domain/accountLink';
+import { DAY_MS, HOUR_MS } from '@/domain/clock';
+import { runLimitedAttempt } from '@/functions/src/attempts/attemptLimiter';
+import type { FirebaseDependencies } from '@/functions/src/dependencies';
+import { HttpError } from '@/functions/src/http/httpError';
+import { computeSha256 } from '@/functions/src/storage/hash';
+
+import { createLinkedCustomerQuery, getCustomer, getCustomers } from './customers';
+
+const LINK_CODE_LIFETIME_MS = 7 * DAY_MS;
+
+/** Stored under the customer's id, so a new code replaces the previous one. */
+interface LinkCodeRecord {
+  codeHash: string;
+  expiresAtMs: number;
+}
+
+function getLinkCodes(firestore: Firestore): CollectionReference<LinkCodeRecord> {
+  return firestore.collection('linkCodes') as CollectionReference<LinkCodeRecord>;
+}
+
+function hashLinkCode(code: string): string {
+  return computeSha256(normalizeLinkCode(code));
+}
+
+function generateLinkCode(): string {
+  const characters = Array.from({ length: LINK_CODE_LENGTH }, () =>
+    LINK_CODE_ALPHABET.charAt(randomInt(LINK_CODE_ALPHABET.length)),
+  );
+  return characters.join('').replace(/(.{4})(?=.)/g, '$1-');
+}
+
+export async function issueLinkCode(
+  { firestore, clock }: FirebaseDependencies,
+  customerId: string,
+): Promise<{ code: string; expiresAt: string }> {
+  const customer = await getCustomer(firestore, customerId);
+  const code = generateLinkCode();
+  const expiresAtMs = clock.getTimeMs() + LINK_CODE_LIFETIME_MS;
+  await getLinkCodes(firestore)
+    .doc(customer.id)
+    .set({ codeHash: hashLinkCode(code), expiresAtMs });
+  return { code, expiresAt: new Date(expiresAtMs).toISOString() };
+}
+
+/** Removes the customer's account link and any unused link code. */
+export async function revokeLink(firestore: Firestore, customerId: string): Promise<void> {
+  const customer = await getCustomer(firestore, customerId);
+  await firestore
+    .batch()
+    .update(getCustomers(firestore).doc(customer.id), { link: null })
+    .delete(getLinkCodes(firestore).doc(customer.id))
+    .commit();
+}
+
+/** Returns false if `code` is unknown, used or expired. */
+function redeemLinkCode(
+  { firestore, clock }: FirebaseDependencies,
+  userId: string,
+  code: string,
+): Promise<boolean> {
+  const codeQuery = getLinkCodes(firestore).where('codeHash', '==', hashLinkCode(code)).limit(1);
+  return firestore.runTransaction(async (transaction) => {
+    const [linkCode] = (await transaction.get(codeQuery)).docs;
+    if (!linkCode || linkCode.data().expiresAtMs <= clock.getTimeMs()) return false;
+
+    const [linkedCustomer] = (await transaction.get(createLinkedCustomerQuery(firestore, userId)))
+      .docs;
+    if (linkedCustomer && linkedCustomer.id !== linkCode.id) {
+      throw new HttpError(
+        409,
+        'already_linked',
+        `userId (${userId}) is linked to another customer`,
+      );
+    }
+    transaction.update(getCustomers(firestore).doc(linkCode.id), {
+      link: { userId, role: 'cardholder' },
+    });
+    transaction.delete(linkCode.ref);
+    return true;
+  });
+}
+
+export async function linkUser(
+  dependencies: FirebaseDependencies,
+  userId: string,
+  code: string,
+): Promise<void> {
+  const { auth, firestore, clock } = dependencies;
+  if (!(await auth.getUser(userId)).emailVerified) {
+    throw new HttpError(403, 'email_not_verified', `userId (${userId}) has no verified e-mail`);
+  }
+  const limit = {
+    reference: firestore.collection('linkAttempts').doc(userId),
+    clock,
+    lockDurationMs: HOUR_MS,
+    lockedErrorCode: 'link_locked',
+  };
+  if (!(await runLimitedAttempt(limit, () => redeemLinkCode(dependencies, userId, code)))) {
+    throw new HttpError(400, 'link_code_invalid', 'code is unknown, used or expired');
+  }
+}

@@ -1,0 +1,41 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { type Auth, getAuth } from 'firebase-admin/auth';
+import { type Firestore, getFirestore } from 'firebase-admin/firestore';
+
+import { type Clock, systemClock } from '@/domain/clock';
+
+import type { CardProcessor } from './card/cardProcessor';
+import type { PasswordVerifier } from './signIn/passwordVerifier';
+import { type BlobStore, createFirestoreBlobStore } from './storage/blobStore';
+
+const ADMIN_APP_NAME = 'taxwren';
+
+/** What every environment builds in the same way. */
+export interface FirebaseDependencies {
+  auth: Auth;
+  firestore: Firestore;
+  blobStore: BlobStore;
+  clock: Clock;
+}
+
+/** What an entry point supplies. */
+export interface ExternalDependencies {
+  backOfficeKey: string;
+  verifyPassword: PasswordVerifier;
+  cardProcessor: CardProcessor;
+}
+
+export type ServerDependencies = FirebaseDependencies & ExternalDependencies;
+
+export function createFirebaseDependencies(): FirebaseDependencies {
+  const app =
+    getApps().find(({ name }) => name === ADMIN_APP_NAME) ??
+    initializeApp(undefined, ADMIN_APP_NAME);
+  const firestore = getFirestore(app);
+  return {
+    auth: getAuth(app),
+    firestore,
+    blobStore: createFirestoreBlobStore(firestore),
+    clock: systemClock,
+  };
+}

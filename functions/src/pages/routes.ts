@@ -1,0 +1,33 @@
+import { pageIdSchema } from '@/domain/items/page';
+import { idSchema } from '@/domain/validation';
+import { z } from '@/domain/zod';
+import { getUserId } from '@/functions/src/http/authentication';
+import { getBinaryBody } from '@/functions/src/http/binaryBody';
+import { parseRequest } from '@/functions/src/http/parseRequest';
+import type { RouteRegistrar } from '@/functions/src/http/routers';
+
+import { deletePage, readPage, storePage } from './pages';
+
+const uploadQuerySchema = z.object({ itemId: idSchema });
+const pageParamsSchema = z.object({ pageId: pageIdSchema });
+
+export const registerPageRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
+  userRouter.post('/pages', async (request, response) => {
+    const { itemId } = parseRequest(uploadQuerySchema, request.query);
+    const content = { bytes: getBinaryBody(request), mimeType: request.get('Content-Type') ?? '' };
+    const pageId = await storePage(dependencies, getUserId(response), itemId, content);
+    response.status(201).json({ pageId });
+  });
+
+  userRouter.get('/pages/:pageId', async (request, response) => {
+    const { pageId } = parseRequest(pageParamsSchema, request.params);
+    const { bytes, mimeType } = await readPage(dependencies, getUserId(response), pageId);
+    response.type(mimeType).send(bytes);
+  });
+
+  userRouter.delete('/pages/:pageId', async (request, response) => {
+    const { pageId } = parseRequest(pageParamsSchema, request.params);
+    await deletePage(dependencies, getUserId(response), pageId);
+    response.status(204).end();
+  });
+};

@@ -1,0 +1,19 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+export interface Gallery {
+  /** Returns the URIs of the chosen images. Some Android pickers ignore `selectionLimit`. */
+  pickImages(selectionLimit: number): Promise<string[]>;
+}
+
+export const gallery: Gallery = {
+  async pickImages(selectionLimit) {
+    // The system picker needs no permission.
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    });
+    return assets?.map(({ uri }) => uri) ?? [];
+  },
+};

@@ -1,0 +1,107 @@
+import { errorResponseSchema } from '@/domain/apiError';
+import type { z } from '@/domain/zod';
+
+import { AppError } from './appError';
+import { REQUEST_TIMEOUT_MS, runWithTimeout, TRANSFER_TIMEOUT_MS } from './timeout';
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export interface ApiRequest {
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  path: string;
+  /** Undefined parameters are omitted. */
+  query?: Record<string, string | number | boolean | undefined>;
+  json?: unknown;
+  file?: { bytes: Uint8Array; mimeType: string };
+}
+
+/** Every method rejects with an `AppError`. */
+export interface ApiClient {
+  requestJson<Result>(request: ApiRequest, schema: z.ZodMiniType<Result>): Promise<Result>;
+  requestBytes(request: ApiRequest): Promise<Uint8Array>;
+  /** Ignores the response body. */
+  sendRequest(request: ApiRequest): Promise<void>;
+}
+
+interface ApiClientOptions {
+  apiUrl: string;
+  fetch: Fetch;
+  /** Omitted for the routes that need no user. */
+  getIdToken?(forceRefresh: boolean): Promise<string>;
+}
+
+function buildUrl(apiUrl: string, { path, query = {} }: ApiRequest): string {
+  const parameters = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) parameters.set(name, String(value));
+  }
+  const queryString = parameters.toString();
+  return queryString ? `${apiUrl}${path}?${queryString}` : `${apiUrl}${path}`;
+}
+
+function throwNetworkError(error: Error): never {
+  throw new AppError('network', `The request failed: ${error.message}`);
+}
+
+/** A gateway or a captive portal answers with a body that matches no schema. */
+async function parseResponse<Result>(
+  response: Response,
+  schema: z.ZodMiniType<Result>,
+): Promise<Result> {
+  const text = await response.text().catch(throwNetworkError);
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    throw new AppError('invalid_response', `The body of status ${response.status} is invalid`);
+  }
+}
+
+export function createApiClient({ apiUrl, fetch, getIdToken }: ApiClientOptions): ApiClient {
+  async function fetchResponse(
+    request: ApiRequest,
+    signal: AbortSignal,
+    forceRefresh: boolean,
+  ): Promise<Response> {
+    const { method = 'GET', json, file } = request;
+    const body = file ? (file.bytes as Uint8Array<ArrayBuffer>) : JSON.stringify(json);
+    const headers: Record<string, string> = {};
+    if (getIdToken) headers.Authorization = `Bearer ${await getIdToken(forceRefresh)}`;
+    if (body) headers['Content-Type'] = file?.mimeType ?? 'application/json';
+    return fetch(buildUrl(apiUrl, request), { method, headers, body, signal }).catch(
+      throwNetworkError,
+    );
+  }
+
+  async function fetchSuccessfulResponse(
+    request: ApiRequest,
+    signal: AbortSignal,
+  ): Promise<Response> {
+    let response = await fetchResponse(request, signal, false);
+    // With a wrong device clock, Firebase Auth keeps using an ID token that has expired.
+    if (response.status === 401 && getIdToken)
+      response = await fetchResponse(request, signal, true);
+    if (response.ok) return response;
+    const { code, message, retryAfterSeconds } = (
+      await parseResponse(response, errorResponseSchema)
+    ).error;
+    throw new AppError(code, message, { status: response.status, retryAfterSeconds });
+  }
+
+  return {
+    requestJson: (request, schema) =>
+      runWithTimeout(request.file ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS, async (signal) =>
+        parseResponse(await fetchSuccessfulResponse(request, signal), schema),
+      ),
+
+    requestBytes: (request) =>
+      runWithTimeout(TRANSFER_TIMEOUT_MS, async (signal) => {
+        const response = await fetchSuccessfulResponse(request, signal);
+        return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+      }),
+
+    sendRequest: (request) =>
+      runWithTimeout(REQUEST_TIMEOUT_MS, async (signal) => {
+        await fetchSuccessfulResponse(request, signal);
+      }),
+  };
+}

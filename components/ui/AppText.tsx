@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import { useTheme } from '@/contexts/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

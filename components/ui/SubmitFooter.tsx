@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Form } from '@/hooks/useForm';
+
+import { AppText } from './AppText';
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+
+interface SubmitFooterProps {
+  form: Pick<Form<object>, 'submit' | 'submitError' | 'isSubmitting' | 'isSubmitBlocked'>;
+  label: string;
+  isDisabled?: boolean;
+}
+
+/** A form's submit button, with the reason why the last attempt did not succeed. */
+export function SubmitFooter({ form, label, isDisabled }: SubmitFooterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorBanner error={form.submitError} />
+      {form.isSubmitBlocked && (
+        <AppText aria-live="polite" variant="secondary" color="error" align="center">
+          {t('common.fixFields')}
+        </AppText>
+      )}
+      <Button
+        label={label}
+        onPress={form.submit}
+        isLoading={form.isSubmitting}
+        isDisabled={isDisabled}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { useUserServices } from '@/contexts/UserServicesContext';
+import { MINUTE_MS } from '@/domain/clock';
+import type { CapturedItem, StoredItem } from '@/domain/items/item';
+import { ITEMS_QUERY_KEY } from '@/services/items/itemsCache';
+import { mergeQueuedItems } from '@/services/items/uploadQueue';
+
+interface CapturedItems {
+  /** The stored and the queued items. Undefined until either source has any to show. */
+  items: CapturedItem[] | undefined;
+  query: UseQueryResult<StoredItem[]>;
+}
+
+export function useCapturedItems(): CapturedItems {
+  const { itemRepository, uploadQueue } = useUserServices();
+  // Only another phone changes the list without updating the cache, so it is refetched rarely.
+  const query = useQuery({
+    queryKey: ITEMS_QUERY_KEY,
+    queryFn: itemRepository.listItems,
+    staleTime: 15 * MINUTE_MS,
+  });
+  const entries = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getState);
+  const items = useMemo(
+    () =>
+      query.data || entries.length > 0 ? mergeQueuedItems(query.data ?? [], entries) : undefined,
+    [query.data, entries],
+  );
+  return { items, query };
+}

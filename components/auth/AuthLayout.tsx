@@ -1,0 +1,68 @@
+import { Image } from 'expo-image';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { ScrollContent } from '@/components/ui/Screen';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/contexts/ThemeContext';
+
+interface AuthLayoutProps {
+  title: string;
+  message?: string;
+  footer?: ReactNode;
+}
+
+/** The logo above a card: the frame of every signed-out screen. */
+export function AuthLayout({
+  title,
+  message,
+  footer,
+  children,
+}: PropsWithChildren<AuthLayoutProps>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={styles.screen}>
+        <ScrollContent>
+          <View style={styles.content}>
+            <View style={styles.brand}>
+              <Image
+                accessible={false}
+                alt=""
+                source={require('@/assets/logo.png')}
+                style={styles.logo}
+              />
+              <AppText variant="balance">{t('common.appName')}</AppText>
+              <AppText color="textSecondary" align="center">
+                {t('common.tagline')}
+              </AppText>
+            </View>
+            <Panel style={styles.card}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message ? <AppText color="textSecondary">{message}</AppText> : null}
+              {children}
+            </Panel>
+            {footer}
+          </View>
+        </ScrollContent>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+    brand: { alignItems: 'center', gap: SPACING.xs },
+    logo: { width: 72, height: 72, marginBottom: SPACING.xs, borderRadius: RADIUS.dialog },
+    card: { padding: SPACING.xl, borderRadius: RADIUS.dialog },
+  }),
+);

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/contexts/ThemeContext';
+
+export function Shortcut({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
+      <View style={styles.iconBox}>
+        <Icon name={icon} color="onAccent" />
+      </View>
+      <AppText variant="label" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    shortcut: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+    iconBox: {
+      width: 50,
+      height: 50,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.primary,
+    },
+  }),
+);

@@ -1,0 +1,32 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+
+import { CAPTURE_SCREENS } from './routes/captureRoutes';
+import { CARD_SCREENS } from './routes/cardRoutes';
+import { SETTINGS_SCREENS } from './routes/settingsRoutes';
+import { STACK_OPTIONS } from './stackOptions';
+import { TabNavigator } from './TabNavigator';
+import type { MainParamList, ScreenMap } from './types';
+
+const Stack = createStackNavigator<MainParamList>();
+
+const SCREENS: ScreenMap<keyof MainParamList> = {
+  Tabs: TabNavigator,
+  ...CAPTURE_SCREENS,
+  ...CARD_SCREENS,
+  ...SETTINGS_SCREENS,
+};
+
+export function MainNavigator(): ReactElement {
+  return (
+    <Stack.Navigator initialRouteName="Tabs" screenOptions={STACK_OPTIONS}>
+      {Object.entries(SCREENS).map(([name, component]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof MainParamList}
+          component={component as ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,51 @@
+import type { AppStateStatus } from 'react-native';
+
+import type { DeviceAdapters } from '@/device/adapters';
+import { createStore } from '@/utils/store';
+
+import { createFakeCaptureAdapters, type FakeCaptureAdapters } from './fakeCaptureAdapters';
+import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
+import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
+
+/** An in-memory phone, with the controls that tests use. */
+export type FakeDevice = DeviceAdapters &
+  FakeCaptureAdapters & {
+    appState: { setStatus(status: AppStateStatus): void };
+    network: { setOnline(isOnline: boolean): void };
+    linking: { openedUrls: string[] };
+    keyValueStore: FakeKeyValueStore;
+    secureStore: FakeKeyValueStore;
+    cacheFiles: FakeFileStore;
+    documentFiles: FakeFileStore;
+  };
+
+export function createFakeDevice(generateUuid: () => string): FakeDevice {
+  const appStatus = createStore<AppStateStatus>('active');
+  const isOnline = createStore(true);
+  const openedUrls: string[] = [];
+  return {
+    ...createFakeCaptureAdapters(),
+    appState: {
+      getStatus: appStatus.getState,
+      subscribe: appStatus.subscribe,
+      setStatus: appStatus.setState,
+    },
+    network: {
+      isOnline: isOnline.getState,
+      subscribe: isOnline.subscribe,
+      setOnline: isOnline.setState,
+    },
+    linking: {
+      openedUrls,
+      openUrl: async (url) => void openedUrls.push(url),
+      openAppSettings: async () => void openedUrls.push('app-settings:'),
+    },
+    keyValueStore: createFakeKeyValueStore(),
+    secureStore: createFakeKeyValueStore(),
+    cacheFiles: createFakeFileStore('cache'),
+    documentFiles: createFakeFileStore('documents'),
+    haptics: { notifySuccess: () => undefined },
+    generateUuid,
+    getLanguageCode: () => 'en',
+  };
+}

@@ -1,0 +1,36 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { cardAccountSchema, cardTransactionSchema, TRANSACTION_PAGE_SIZE } from '@/domain/card';
+import { getIsoDateTime } from '@/domain/clock';
+import type { CardProcessor } from '@/functions/src/card/cardProcessor';
+import type { FirebaseDependencies } from '@/functions/src/dependencies';
+import { createProcessorError } from '@/functions/src/processors/processorClient';
+
+export const FAKE_CARD_ACCOUNTS_PATH = 'fakeCardAccounts';
+
+/** Keeps its state in Firestore, because the Functions emulator runs several processes. */
+export function createFakeCardProcessor({ firestore, clock }: FirebaseDependencies): CardProcessor {
+  const getAccountReference = (accountId: string): DocumentReference =>
+    firestore.collection(FAKE_CARD_ACCOUNTS_PATH).doc(accountId);
+
+  return {
+    async getAccount(accountId) {
+      const account = (await getAccountReference(accountId).get()).data();
+      if (!account) throw createProcessorError(`accountId (${accountId}) is unknown`);
+      return cardAccountSchema.parse({ ...account, asOf: getIsoDateTime(clock) });
+    },
+
+    async listTransactions(accountId, { cursor }) {
+      const collection = getAccountReference(accountId).collection('transactions');
+      let query = collection.orderBy('postedAt', 'desc').limit(TRANSACTION_PAGE_SIZE + 1);
+      if (cursor) query = query.startAt(await collection.doc(cursor).get());
+      const { docs } = await query.get();
+      return {
+        transactions: docs
+          .slice(0, TRANSACTION_PAGE_SIZE)
+          .map((snapshot) => cardTransactionSchema.parse(snapshot.data())),
+        nextCursor: docs[TRANSACTION_PAGE_SIZE]?.id ?? null,
+      };
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { build } from 'esbuild';
+
+import { DEV_FUNCTIONS_BUILD_OPTIONS, runWithEmulators } from './emulators';
+
+async function runBrowserTests(): Promise<void> {
+  await build(DEV_FUNCTIONS_BUILD_OPTIONS);
+  process.exitCode = await runWithEmulators(
+    ['auth', 'firestore', 'functions'],
+    'expo export --no-minify --platform web dev && playwright test',
+  );
+}
+
+void runBrowserTests();

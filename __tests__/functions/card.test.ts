@@ -1,0 +1,87 @@
+import { expectApiError, startTestApi, startTestServer } from '@/__tests__/support/testApi';
+import { buildTransactions } from '@/__tests__/support/testTransactions';
+import { createLinkedTestUser } from '@/dev/seed/customers';
+import { createTestUser } from '@/dev/seed/users';
+import { createHttpCardProcessor } from '@/functions/src/card/cardProcessor';
+
+const account = {
+  id: 'a1',
+  last4: '1111',
+  availableCents: 1,
+  ledgerCents: 2,
+  asOf: '2027-01-07T10:00:00-05:00',
+};
+
+async function createClientWithProcessor(requestListener) {
+  const baseUrl = await startTestServer(requestListener);
+  const api = await startTestApi({
+    cardProcessor: createHttpCardProcessor({ baseUrl, secret: 'secret', timeoutMs: 2000 }),
+  });
+  return api.createUserClient(await createLinkedTestUser());
+}
+
+test('returns a null account for an unlinked user', async () => {
+  const client = (await startTestApi()).createUserClient(await createTestUser());
+
+  expect((await client.get('/card')).body).toEqual({ account: null });
+});
+
+test("returns 404 for an unlinked user's transactions", async () => {
+  const client = (await startTestApi()).createUserClient(await createTestUser());
+
+  expectApiError(await client.get('/card/transactions'), 404, 'card_not_linked');
+});
+
+test('returns transactions newest first in pages of 30', async () => {
+  const transactions = buildTransactions(31);
+  const client = (await startTestApi()).createUserClient(
+    await createLinkedTestUser({ transactions }),
+  );
+
+  const firstPage = (await client.get('/card/transactions')).body;
+  const secondPage = (await client.get(`/card/transactions?cursor=${firstPage.nextCursor}`)).body;
+
+  expect(firstPage.transactions).toMatchObject(transactions.slice(0, 30));
+  expect(secondPage).toMatchObject({ transactions: transactions.slice(30), nextCursor: null });
+});
+
+test("drops a full card number from the processor's response", async () => {
+  const client = await createClientWithProcessor((_request, response) =>
+    response.end(JSON.stringify({ ...account, cardNumber: '4111111111111111' })),
+  );
+
+  expect((await client.get('/card')).body).toEqual({ account });
+});
+
+test('sends the secret, the page size and the encoded cursor to the processor', async () => {
+  const requests = [];
+  const client = await createClientWithProcessor((request, response) => {
+    requests.push({ url: request.url, authorization: request.headers.authorization });
+    response.end(JSON.stringify({ transactions: [], nextCursor: null }));
+  });
+
+  await client.get('/card/transactions?cursor=a%26b');
+
+  expect(requests).toEqual([
+    {
+      url: expect.stringMatching(/^\/accounts\/[\w-]+\/transactions\?limit=30&cursor=a%26b$/),
+      authorization: 'Bearer secret',
+    },
+  ]);
+});
+
+test.each([
+  ['returns 500', (_request, response) => response.writeHead(500).end()],
+  ['returns 404', (_request, response) => response.writeHead(404).end()],
+  ['returns HTML', (_request, response) => response.end('<html>')],
+  [
+    'puts the full number in last4',
+    (_request, response) => response.end(JSON.stringify({ ...account, last4: '4111111111111111' })),
+  ],
+  ['closes the connection', (request) => request.socket.destroy()],
+  ['times out', () => undefined],
+])('returns 502 when the processor %s', async (_description, requestListener) => {
+  const client = await createClientWithProcessor(requestListener);
+
+  expectApiError(await client.get('/card'), 502, 'processor_unavailable');
+});

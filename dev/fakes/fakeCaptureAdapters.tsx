@@ -8,7 +8,7 @@ import type { Gallery } from '@/device/gallery';
 
 export interface FakeCaptureAdapters extends Pick<
   DeviceAdapters,
-  'pageEncoder' | 'CameraPreview' | 'DatePicker'
+  'documentPicker' | 'printer' | 'pageEncoder' | 'CameraPreview' | 'DatePicker'
 > {
   /** Each shutter press takes the first of `photos`. */
   camera: Camera & { isPermissionGranted: boolean; photos: Uint8Array[] };
@@ -47,6 +47,8 @@ export function createFakeCaptureAdapters(): FakeCaptureAdapters {
       images: [],
       pickImages: async () => adapters.gallery.images.splice(0).map(createImageUri),
     },
+    documentPicker: { pickPdf: async () => null },
+    printer: { renderPdf: async (html) => new TextEncoder().encode(html) },
     pageEncoder: {
       async encodePage(imageUri) {
         const bytes = bytesByUri.get(imageUri);

@@ -6,10 +6,17 @@ import { createStore } from '@/utils/store';
 import { createFakeCaptureAdapters, type FakeCaptureAdapters } from './fakeCaptureAdapters';
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
+import { createFakeLocationAdapters, type FakeLocationAdapters } from './fakeLocationAdapters';
+import { FakePdfView } from './FakePdfView';
+import { createFakeSessionAdapters, type FakeSessionAdapters } from './fakeSessionAdapters';
+import { createFakeSharing, type FakeSharing } from './fakeSharing';
 
 /** An in-memory phone, with the controls that tests use. */
 export type FakeDevice = DeviceAdapters &
-  FakeCaptureAdapters & {
+  FakeCaptureAdapters &
+  FakeLocationAdapters &
+  FakeSessionAdapters & {
+    sharing: FakeSharing;
     appState: { setStatus(status: AppStateStatus): void };
     network: { setOnline(isOnline: boolean): void };
     linking: { openedUrls: string[] };
@@ -25,6 +32,10 @@ export function createFakeDevice(generateUuid: () => string): FakeDevice {
   const openedUrls: string[] = [];
   return {
     ...createFakeCaptureAdapters(),
+    ...createFakeLocationAdapters(),
+    ...createFakeSessionAdapters(),
+    sharing: createFakeSharing(),
+    PdfView: FakePdfView,
     appState: {
       getStatus: appStatus.getState,
       subscribe: appStatus.subscribe,

@@ -6,11 +6,13 @@ import { createFakeDevice } from '@/dev/fakes/fakeDevice';
 import { createFakeFileStore } from '@/dev/fakes/fakeFileStore';
 import { appState } from '@/device/appState';
 import { camera, CameraPreview } from '@/device/camera';
+import { createDocumentPicker } from '@/device/documentPicker';
 import { gallery } from '@/device/gallery';
 import { linking } from '@/device/linking';
 import { createPageEncoder } from '@/device/pageEncoder';
 
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { PreviewPdfView } from './PreviewPdfView';
 
 function createObjectUrl(bytes: Uint8Array): string {
   return URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
@@ -36,10 +38,12 @@ export function createDevPlatform(): DevPlatform {
       linking,
       cacheFiles: createFakeFileStore('cache', createObjectUrl),
       documentFiles: createFakeFileStore('documents', createObjectUrl),
+      documentPicker: createDocumentPicker(readObjectUrl),
       pageEncoder: createPageEncoder(readObjectUrl),
       getLanguageCode: () => navigator.language.slice(0, 2),
       CameraPreview,
       DatePicker: PreviewDatePicker,
+      PdfView: PreviewPdfView,
     },
   };
 }

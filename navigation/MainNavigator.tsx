@@ -3,6 +3,10 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { CAPTURE_SCREENS } from './routes/captureRoutes';
 import { CARD_SCREENS } from './routes/cardRoutes';
+import { CREDIT_SCREENS } from './routes/creditRoutes';
+import { ESTIMATE_SCREENS } from './routes/estimateRoutes';
+import { LOCATION_SCREENS } from './routes/locationRoutes';
+import { RETURN_SCREENS } from './routes/returnRoutes';
 import { SETTINGS_SCREENS } from './routes/settingsRoutes';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -10,10 +14,14 @@ import type { MainParamList, ScreenMap } from './types';
 
 const Stack = createStackNavigator<MainParamList>();
 
-const SCREENS: ScreenMap<keyof MainParamList> = {
+const SCREENS: Partial<ScreenMap<keyof MainParamList>> = {
   Tabs: TabNavigator,
   ...CAPTURE_SCREENS,
   ...CARD_SCREENS,
+  ...CREDIT_SCREENS,
+  ...ESTIMATE_SCREENS,
+  ...LOCATION_SCREENS,
+  ...RETURN_SCREENS,
   ...SETTINGS_SCREENS,
 };
 

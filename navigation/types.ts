@@ -4,6 +4,10 @@ import type { ComponentType } from 'react';
 
 import type { CaptureParamList } from './routes/captureRoutes';
 import type { CardParamList } from './routes/cardRoutes';
+import type { CreditParamList } from './routes/creditRoutes';
+import type { EstimateParamList } from './routes/estimateRoutes';
+import type { LocationParamList } from './routes/locationRoutes';
+import type { ReturnParamList } from './routes/returnRoutes';
 import type { SettingsParamList } from './routes/settingsRoutes';
 import type { AuthParamList } from './AuthNavigator';
 import type { TabParamList } from './TabNavigator';
@@ -12,6 +16,10 @@ export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & CaptureParamList &
   CardParamList &
+  CreditParamList &
+  EstimateParamList &
+  LocationParamList &
+  ReturnParamList &
   SettingsParamList;
 
 export type MainScreenProps<Name extends keyof MainParamList> = StackScreenProps<

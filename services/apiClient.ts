@@ -28,6 +28,8 @@ interface ApiClientOptions {
   fetch: Fetch;
   /** Omitted for the routes that need no user. */
   getIdToken?(forceRefresh: boolean): Promise<string>;
+  /** Called when the API rejects a refreshed ID token. */
+  onUnauthenticated?(): void;
 }
 
 function buildUrl(apiUrl: string, { path, query = {} }: ApiRequest): string {
@@ -56,7 +58,12 @@ async function parseResponse<Result>(
   }
 }
 
-export function createApiClient({ apiUrl, fetch, getIdToken }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  apiUrl,
+  fetch,
+  getIdToken,
+  onUnauthenticated,
+}: ApiClientOptions): ApiClient {
   async function fetchResponse(
     request: ApiRequest,
     signal: AbortSignal,
@@ -84,6 +91,7 @@ export function createApiClient({ apiUrl, fetch, getIdToken }: ApiClientOptions)
     const { code, message, retryAfterSeconds } = (
       await parseResponse(response, errorResponseSchema)
     ).error;
+    if (code === 'unauthenticated') onUnauthenticated?.();
     throw new AppError(code, message, { status: response.status, retryAfterSeconds });
   }
 

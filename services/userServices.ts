@@ -48,12 +48,14 @@ function createQueryClient(): QueryClient {
 export async function startUserServices(
   dependencies: AppDependencies,
   user: SessionUser,
+  onUnauthenticated?: () => void,
 ): Promise<UserServices> {
   const { apiUrl, fetch, auth, firestore, device } = dependencies;
   const apiClient = createApiClient({
     apiUrl,
     fetch,
     getIdToken: (forceRefresh) => getIdToken(auth, user.id, forceRefresh),
+    onUnauthenticated,
   });
   const queryClient = createQueryClient();
   const itemRepository = createItemRepository(firestore, user.id);

@@ -6,12 +6,11 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { App } from '@/app/App';
 import { createEmulatedFirebase } from '@/dev/emulatedFirebase';
-import { getDevApiUrl, LOOPBACK_HOST } from '@/dev/emulatorSettings';
-import { createFakeClock } from '@/dev/fakes/fakeClock';
+import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { createFakeDevice } from '@/dev/fakes/fakeDevice';
-import { createApiMediaStore } from '@/services/items/mediaStore';
 
 import { enterText, pressButton } from './interactions';
+import { createTestDependencies } from './testDependencies';
 
 /** Renders the whole app on a fake device. Returns its dependencies, with `overrides` applied. */
 export function renderApp({
@@ -20,14 +19,7 @@ export function renderApp({
   ...overrides
 } = {}) {
   const dependencies = {
-    apiUrl: getDevApiUrl(),
-    fetch: (url, init) =>
-      device.network.isOnline()
-        ? fetch(url, init)
-        : Promise.reject(new Error('The device is offline')),
-    clock: createFakeClock(),
-    createMediaStore: createApiMediaStore,
-    device,
+    ...createTestDependencies(device),
     ...overrides,
     ...createEmulatedFirebase(
       LOOPBACK_HOST,
@@ -67,4 +59,11 @@ export async function renderSignedInApp(user, overrides = {}) {
 
 export function setNetworkState(app, isOnline) {
   return act(async () => app.device.network.setOnline(isOnline));
+}
+
+/** Restarts the app and returns to Home as the same user. It also works offline. */
+export async function restartSignedInApp(app) {
+  const restartedApp = await restartApp(app);
+  await waitForHome();
+  return restartedApp;
 }

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { API_KEY, BACK_OFFICE_KEY, IDENTITY_TOOLKIT_URL } from '@/dev/emulatorSettings';
 import type { ExternalDependencies, FirebaseDependencies } from '@/functions/src/dependencies';
 import { createPasswordVerifier } from '@/functions/src/signIn/passwordVerifier';
@@ -7,6 +9,10 @@ import { createFakeCardProcessor } from './fakeCardProcessor';
 export function createDevDependencies(firebase: FirebaseDependencies): ExternalDependencies {
   return {
     backOfficeKey: BACK_OFFICE_KEY,
+    dataDirectory: path.join(
+      path.dirname(require.resolve('taxwren-functions/package.json')),
+      'data',
+    ),
     verifyPassword: createPasswordVerifier(IDENTITY_TOOLKIT_URL, API_KEY),
     cardProcessor: createFakeCardProcessor(firebase),
   };

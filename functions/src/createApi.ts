@@ -1,13 +1,19 @@
 import express, { type Express, type RequestHandler, Router } from 'express';
 
+import { registerAppointmentRoutes } from './appointments/routes';
 import { registerCardRoutes } from './card/routes';
+import { registerCreditRoutes } from './credit/routes';
 import { registerCustomerRoutes } from './customers/routes';
 import type { ServerDependencies } from './dependencies';
+import { registerEstimateRoutes } from './estimates/routes';
 import { requireBackOfficeKey, requireUser } from './http/authentication';
 import { sendErrorResponse } from './http/errorHandler';
 import { createNotFoundError } from './http/httpError';
 import type { RouteRegistrar, Routers } from './http/routers';
+import { registerItemRoutes } from './items/routes';
+import { registerLocationRoutes } from './locations/routes';
 import { registerPageRoutes } from './pages/routes';
+import { registerReturnRoutes } from './returns/routes';
 import { registerSignInRoutes } from './signIn/routes';
 
 const ROUTE_REGISTRARS: RouteRegistrar[] = [
@@ -15,6 +21,12 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerCustomerRoutes,
   registerCardRoutes,
   registerPageRoutes,
+  registerAppointmentRoutes,
+  registerCreditRoutes,
+  registerEstimateRoutes,
+  registerItemRoutes,
+  registerLocationRoutes,
+  registerReturnRoutes,
 ];
 
 const setResponseHeaders: RequestHandler = (_request, response, next) => {

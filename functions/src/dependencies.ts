@@ -21,6 +21,8 @@ export interface FirebaseDependencies {
 /** What an entry point supplies. */
 export interface ExternalDependencies {
   backOfficeKey: string;
+  /** The absolute path of functions/data. */
+  dataDirectory: string;
   verifyPassword: PasswordVerifier;
   cardProcessor: CardProcessor;
 }

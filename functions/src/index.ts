@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { requireSetting } from '@/domain/settings';
 
 import { createHttpCardProcessor } from './card/cardProcessor';
@@ -12,6 +14,7 @@ export const { api, refuseLockedSignIn } = createFunctions({
   secretNames: ['BACK_OFFICE_KEY', 'CARD_PROCESSOR_SECRET'],
   createExternalDependencies: () => ({
     backOfficeKey: readSetting('BACK_OFFICE_KEY'),
+    dataDirectory: path.join(__dirname, '../data'),
     verifyPassword: createPasswordVerifier(
       'https://identitytoolkit.googleapis.com',
       readSetting('WEB_API_KEY'),

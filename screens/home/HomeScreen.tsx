@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AmountDueTile } from '@/components/home/AmountDueTile';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { ItemCountTile } from '@/components/home/ItemCountTile';
+import { ReturnStatusTile } from '@/components/home/ReturnStatusTile';
 import { Shortcut } from '@/components/home/Shortcut';
 import { AsOfLabel } from '@/components/ui/AsOfLabel';
 import { Panel, RowGroup } from '@/components/ui/Panel';
@@ -31,9 +33,26 @@ export function HomeScreen(): ReactElement {
             label={t('capture.action')}
             onPress={() => navigation.navigate('CaptureItem')}
           />
+          <Shortcut
+            icon="calculate"
+            label={t('home.shortcuts.estimate')}
+            onPress={() => navigation.navigate('Estimator')}
+          />
+          <Shortcut
+            icon="event"
+            label={t('home.shortcuts.book')}
+            onPress={() => navigation.navigate('Offices')}
+          />
+          <Shortcut
+            icon="local-atm"
+            label={t('home.shortcuts.atms')}
+            onPress={() => navigation.navigate('Locations')}
+          />
         </Panel>
         <SectionTitle title={t('home.overview')} />
         <RowGroup>
+          <ReturnStatusTile />
+          <AmountDueTile />
           <ItemCountTile />
         </RowGroup>
       </ScrollContent>

@@ -21,6 +21,36 @@ export function TaxesScreen(): ReactElement {
             subtitle={t('home.taxes.capturedItems')}
             onPress={() => navigation.navigate('CaptureList')}
           />
+          <ListRow
+            icon="calculate"
+            title={t('home.taxes.estimator.title')}
+            subtitle={t('home.taxes.estimator.subtitle')}
+            onPress={() => navigation.navigate('Estimator')}
+          />
+        </RowGroup>
+        <SectionTitle title={t('home.taxes.follow')} />
+        <RowGroup>
+          <ListRow
+            icon="description"
+            title={t('home.taxes.returns.title')}
+            subtitle={t('home.taxes.returns.subtitle')}
+            onPress={() => navigation.navigate('Returns')}
+          />
+        </RowGroup>
+        <SectionTitle title={t('home.taxes.help')} />
+        <RowGroup>
+          <ListRow
+            icon="storefront"
+            title={t('home.taxes.offices.title')}
+            subtitle={t('home.taxes.offices.subtitle')}
+            onPress={() => navigation.navigate('Offices')}
+          />
+          <ListRow
+            icon="event"
+            title={t('home.taxes.appointments.title')}
+            subtitle={t('home.taxes.appointments.subtitle')}
+            onPress={() => navigation.navigate('Appointments')}
+          />
         </RowGroup>
       </ScrollContent>
     </Screen>

@@ -1,0 +1,3 @@
+export function AmountDueTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReturnStatusTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { RouteRegistrar } from '@/functions/src/http/routers';
+
+export const registerCreditRoutes: RouteRegistrar = () => undefined;

@@ -64,6 +64,7 @@ export function runWithEmulators(
   writeFileSync(CONFIG_PATH, JSON.stringify(config));
   return runCommand('firebase', [
     'emulators:exec',
+    '--log-verbosity=QUIET',
     `--config=${CONFIG_PATH}`,
     `--project=${PROJECT_ID}`,
     `--only=${emulatorNames.join(',')}`,

@@ -1,7 +1,14 @@
+import type { SavedEstimate } from '@/domain/estimates/estimate';
 import type { ScreenMap } from '@/navigation/types';
+import { EstimatorScreen } from '@/screens/estimates/EstimatorScreen';
+import { SavedEstimatesScreen } from '@/screens/estimates/SavedEstimatesScreen';
 
 export type EstimateParamList = {
-  Estimator: undefined;
+  Estimator: { estimate: SavedEstimate } | undefined;
+  SavedEstimates: undefined;
 };
 
-export const ESTIMATE_SCREENS: Partial<ScreenMap<keyof EstimateParamList>> = {};
+export const ESTIMATE_SCREENS: ScreenMap<keyof EstimateParamList> = {
+  Estimator: EstimatorScreen,
+  SavedEstimates: SavedEstimatesScreen,
+};

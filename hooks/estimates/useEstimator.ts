@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '@/contexts/DependenciesContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import type { SavedEstimate } from '@/domain/estimates/estimate';
+import {
+  createEmptyEstimateForm,
+  type EstimateFormValues,
+  toEstimateInput,
+} from '@/domain/estimates/estimateForm';
+import { getDefaultTaxYear } from '@/domain/estimates/taxYears';
+import { useShowErrorToast } from '@/hooks/useShowErrorToast';
+import { useToday } from '@/hooks/useToday';
+import { formatEstimateForm } from '@/utils/formatEstimateForm';
+
+import { useEstimateDraft } from './useEstimateDraft';
+import { type EstimateForm, useEstimateForm } from './useEstimateForm';
+import { useEstimateMutations } from './useSavedEstimates';
+
+interface Estimator {
+  form: EstimateForm;
+  hasUnsavedChanges: boolean;
+  /** True if the form opened with a draft that is still neither saved nor discarded. */
+  isDraftRestored: boolean;
+  discardChanges(): void;
+}
+
+function areValuesEqual(first: EstimateFormValues, second: EstimateFormValues): boolean {
+  return (Object.keys(first) as (keyof EstimateFormValues)[]).every(
+    (name) => first[name] === second[name],
+  );
+}
+
+/** Opens the form empty or from `estimate`, keeps a draft of its changes, and saves it. */
+export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
+  const { t } = useTranslation();
+  const { haptics } = useDependencies().device;
+  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
+  const { saveEstimate } = useEstimateMutations();
+  const today = useToday();
+  const draft = useEstimateDraft(estimate?.id ?? null);
+  const [savedValues, setSavedValues] = useState(() =>
+    estimate ? formatEstimateForm(estimate) : createEmptyEstimateForm(getDefaultTaxYear(today)),
+  );
+  const [restoredValues, setRestoredValues] = useState(draft.readValues);
+
+  async function saveValues(values: EstimateFormValues): Promise<void> {
+    await saveEstimate(toEstimateInput(values));
+    setSavedValues(values);
+    setRestoredValues(undefined);
+    haptics.notifySuccess();
+    showToast({ tone: 'success', message: t('estimates.form.savedMessage') });
+  }
+
+  const form = useEstimateForm(restoredValues ?? savedValues, (values) =>
+    saveValues(values).catch(showErrorToast),
+  );
+  const hasUnsavedChanges = !areValuesEqual(form.values, savedValues);
+
+  useEffect(() => {
+    if (hasUnsavedChanges) draft.writeValues(form.values);
+    else draft.removeValues();
+  }, [draft, form.values, hasUnsavedChanges]);
+
+  function discardChanges(): void {
+    // The screen can unmount before the effect runs again.
+    draft.removeValues();
+    form.updateValues(() => savedValues);
+    setRestoredValues(undefined);
+  }
+
+  return { form, hasUnsavedChanges, isDraftRestored: restoredValues !== undefined, discardChanges };
+}

@@ -58,6 +58,7 @@ test('stores only a hash of the code', async () => {
   expect(record.data()).toEqual({
     codeHash: expect.stringMatching(/^[0-9a-f]{64}$/),
     expiresAtMs: expect.any(Number),
+    isRedeemed: false,
   });
 });
 
@@ -120,4 +121,66 @@ test('returns 404 for the link code of an unknown customer', async () => {
   const api = await startTestApi();
 
   expectApiError(await api.backOffice.post('/customers/unknown/link-code'), 404, 'not_found');
+});
+
+test('accepts a retry of the code that linked the user', async () => {
+  const { client, code } = await setUpLinkCode();
+  await client.post('/link', { code });
+
+  expect((await client.post('/link', { code })).status).toBe(204);
+});
+
+test('does not reset the failure count on a retry of the used code', async () => {
+  const { client, code } = await setUpLinkCode();
+  await client.post('/link', { code });
+  for (const digit of '0123') await client.post('/link', { code: digit.repeat(12) });
+
+  await client.post('/link', { code });
+
+  expectApiError(await client.post('/link', { code: '4'.repeat(12) }), 429, 'link_locked');
+});
+
+test('links one of two users who send the same code in parallel', async () => {
+  const { api, client, code } = await setUpLinkCode();
+  const otherClient = api.createUserClient(await createTestUser());
+
+  const responses = await Promise.all([
+    client.post('/link', { code }),
+    otherClient.post('/link', { code }),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([204, 400]);
+});
+
+test('leaves the taxpayer role when the user unlinks the card', async () => {
+  const client = (await startTestApi()).createUserClient(await createLinkedTestUser());
+
+  await client.delete('/link/card');
+
+  expect((await client.get('/link')).body).toEqual({ role: 'taxpayer' });
+});
+
+test('grants no role when an unlinked user unlinks the card', async () => {
+  const { client } = await setUpLinkCode();
+
+  expect((await client.delete('/link/card')).body).toEqual({ role: null });
+});
+
+test('refuses the used code after the card is unlinked', async () => {
+  const { client, code } = await setUpLinkCode();
+  await client.post('/link', { code });
+  await client.delete('/link/card');
+
+  expectApiError(await client.post('/link', { code }), 400, 'link_code_invalid');
+});
+
+test('restores the cardholder role for a new code after the card is unlinked', async () => {
+  const { api, client, code, customerId } = await setUpLinkCode();
+  await client.post('/link', { code });
+  await client.delete('/link/card');
+  const { body } = await api.backOffice.post(`/customers/${customerId}/link-code`);
+
+  await client.post('/link', { code: body.code });
+
+  expect((await client.get('/link')).body).toEqual({ role: 'cardholder' });
 });

@@ -60,3 +60,13 @@ export async function storeCustomer(
     link: customer?.link ?? null,
   }));
 }
+
+/** Removes the card and the credit line from the user's role. Returns the remaining role. */
+export function unlinkCard(firestore: Firestore, userId: string): Promise<Role | null> {
+  return firestore.runTransaction(async (transaction) => {
+    const [customer] = (await transaction.get(createLinkedCustomerQuery(firestore, userId))).docs;
+    if (!customer) return null;
+    transaction.update(customer.ref, { link: { userId, role: 'taxpayer' } });
+    return 'taxpayer';
+  });
+}

@@ -9,7 +9,12 @@ import type { FirebaseDependencies } from '@/functions/src/dependencies';
 import { HttpError } from '@/functions/src/http/httpError';
 import { computeSha256 } from '@/functions/src/storage/hash';
 
-import { createLinkedCustomerQuery, getCustomer, getCustomers } from './customers';
+import {
+  createLinkedCustomerQuery,
+  findCardholderCustomer,
+  getCustomer,
+  getCustomers,
+} from './customers';
 
 const LINK_CODE_LIFETIME_MS = 7 * DAY_MS;
 
@@ -17,6 +22,7 @@ const LINK_CODE_LIFETIME_MS = 7 * DAY_MS;
 interface LinkCodeRecord {
   codeHash: string;
   expiresAtMs: number;
+  isRedeemed: boolean;
 }
 
 function getLinkCodes(firestore: Firestore): CollectionReference<LinkCodeRecord> {
@@ -43,11 +49,11 @@ export async function issueLinkCode(
   const expiresAtMs = clock.getTimeMs() + LINK_CODE_LIFETIME_MS;
   await getLinkCodes(firestore)
     .doc(customer.id)
-    .set({ codeHash: hashLinkCode(code), expiresAtMs });
+    .set({ codeHash: hashLinkCode(code), expiresAtMs, isRedeemed: false });
   return { code, expiresAt: new Date(expiresAtMs).toISOString() };
 }
 
-/** Removes the customer's account link and any unused link code. */
+/** Removes the customer's account link and link code. */
 export async function revokeLink(firestore: Firestore, customerId: string): Promise<void> {
   const customer = await getCustomer(firestore, customerId);
   await firestore
@@ -66,7 +72,9 @@ function redeemLinkCode(
   const codeQuery = getLinkCodes(firestore).where('codeHash', '==', hashLinkCode(code)).limit(1);
   return firestore.runTransaction(async (transaction) => {
     const [linkCode] = (await transaction.get(codeQuery)).docs;
-    if (!linkCode || linkCode.data().expiresAtMs <= clock.getTimeMs()) return false;
+    if (!linkCode) return false;
+    const { isRedeemed, expiresAtMs } = linkCode.data();
+    if (isRedeemed || expiresAtMs <= clock.getTimeMs()) return false;
 
     const [linkedCustomer] = (await transaction.get(createLinkedCustomerQuery(firestore, userId)))
       .docs;
@@ -80,9 +88,21 @@ function redeemLinkCode(
     transaction.update(getCustomers(firestore).doc(linkCode.id), {
       link: { userId, role: 'cardholder' },
     });
-    transaction.delete(linkCode.ref);
+    transaction.update(linkCode.ref, { isRedeemed: true });
     return true;
   });
+}
+
+/** True if `code` created the user's current link, as in a retry after a lost response. */
+async function isRepeatedRequest(
+  firestore: Firestore,
+  userId: string,
+  code: string,
+): Promise<boolean> {
+  const customer = await findCardholderCustomer(firestore, userId);
+  if (!customer) return false;
+  const record = (await getLinkCodes(firestore).doc(customer.id).get()).data();
+  return record?.codeHash === hashLinkCode(code) && record.isRedeemed;
 }
 
 export async function linkUser(
@@ -94,6 +114,8 @@ export async function linkUser(
   if (!(await auth.getUser(userId)).emailVerified) {
     throw new HttpError(403, 'email_not_verified', `userId (${userId}) has no verified e-mail`);
   }
+  // Outside the limiter, where a success would let a used code reset failureCount.
+  if (await isRepeatedRequest(firestore, userId, code)) return;
   const limit = {
     reference: firestore.collection('linkAttempts').doc(userId),
     clock,

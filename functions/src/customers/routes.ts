@@ -5,7 +5,7 @@ import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentic
 import { parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
-import { customerDetailsSchema, findLinkedCustomer, storeCustomer } from './customers';
+import { customerDetailsSchema, findLinkedCustomer, storeCustomer, unlinkCard } from './customers';
 import { issueLinkCode, linkUser, revokeLink } from './linkCodes';
 
 export const customerParamsSchema = z.object({ customerId: idSchema });
@@ -25,6 +25,10 @@ export const registerCustomerRoutes: RouteRegistrar = (
     const { code } = parseRequest(linkRequestSchema, request.body);
     await linkUser(dependencies, getUserId(response), code);
     response.status(204).end();
+  });
+
+  userRouter.delete('/link/card', requireUnrevokedToken(auth), async (_request, response) => {
+    response.json({ role: await unlinkCard(firestore, getUserId(response)) } satisfies AccountLink);
   });
 
   backOfficeRouter.put('/customers/:customerId', async (request, response) => {

@@ -1,7 +1,6 @@
 import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_600SemiBold } from '@expo-google-fonts/roboto/600SemiBold';
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
@@ -9,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ToastProvider } from '@/components/ui/Toast';
 import { DependenciesContext } from '@/contexts/DependenciesContext';
 import { LanguageProvider } from '@/contexts/LanguageContext';
 import { PreferencesContext } from '@/contexts/PreferencesContext';
@@ -21,19 +19,17 @@ import type { Store } from '@/utils/store';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { SessionProvider } from './SessionProvider';
+import { useNativeWindow } from './useNativeWindow';
 import { useQueryManagers } from './useQueryManagers';
 
 const FONTS = { Roboto_400Regular, Roboto_500Medium, Roboto_600SemiBold, ...MaterialIcons.font };
 
 function RootView({ children }: PropsWithChildren): ReactElement {
+  useNativeWindow();
   return (
     <GestureHandlerRootView style={useStyles().root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ActionSheetProvider>
-          <ToastProvider>
-            <ErrorBoundary>{children}</ErrorBoundary>
-          </ToastProvider>
-        </ActionSheetProvider>
+        <ErrorBoundary>{children}</ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -3,9 +3,15 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 /** `unavailable` means that another prompt cannot succeed, so the password is required. */
 export type BiometricResult = 'success' | 'failed' | 'unavailable';
 
+export interface BiometricLabels {
+  promptMessage: string;
+  cancelLabel: string;
+}
+
 export interface Biometrics {
   isEnrolled(): Promise<boolean>;
-  authenticate(labels: { promptMessage: string; cancelLabel: string }): Promise<BiometricResult>;
+  /** Shows the system prompt. Never rejects. */
+  authenticate(labels: BiometricLabels): Promise<BiometricResult>;
 }
 
 const RETRYABLE_ERRORS = [
@@ -25,7 +31,8 @@ export const biometrics: Biometrics = {
       ...labels,
       disableDeviceFallback: true,
       biometricsSecurityLevel: 'strong',
-    });
+    }).catch(() => null);
+    if (!result) return 'unavailable';
     if (result.success) return 'success';
     return RETRYABLE_ERRORS.includes(result.error) ? 'failed' : 'unavailable';
   },

@@ -1,3 +1,4 @@
+import { validateDisplayName } from './profile';
 import type { FieldErrors } from './validation';
 import { z } from './zod';
 
@@ -5,10 +6,16 @@ import { z } from './zod';
 export const SIGN_IN_LOCKED_CODE = 'sign_in_locked';
 
 const MAX_EMAIL_LENGTH = 254;
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 4096;
 
 export function normalizeEmail(text: string): string {
   return text.trim().toLowerCase();
+}
+
+/** Keeps the first character and the domain, so that only the owner recognizes the address. */
+export function maskEmail(email: string): string {
+  return email.replace(/^(.)[^@]*/u, '$1•••');
 }
 
 const emailSchema = z
@@ -25,14 +32,49 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+export interface SignUpValues extends Credentials {
+  displayName: string;
+}
+
+export interface PasswordChange {
+  currentPassword: string;
+  newPassword: string;
+}
+
 export function validateEmail(text: string): string | undefined {
   if (text.trim() === '') return 'email_required';
   return emailSchema.safeParse(text).success ? undefined : 'email_invalid';
 }
 
+export function validatePassword(password: string): string | undefined {
+  if (password === '') return 'password_required';
+  return password.length > MAX_PASSWORD_LENGTH ? 'text_too_long' : undefined;
+}
+
+function validateNewPassword(password: string): string | undefined {
+  return password.length < MIN_PASSWORD_LENGTH ? 'password_too_short' : validatePassword(password);
+}
+
 export function validateCredentials({ email, password }: Credentials): FieldErrors<Credentials> {
+  return { email: validateEmail(email), password: validatePassword(password) };
+}
+
+export function validateSignUp(values: SignUpValues): FieldErrors<SignUpValues> {
   return {
-    email: validateEmail(email),
-    password: password === '' ? 'password_required' : undefined,
+    displayName: validateDisplayName(values.displayName),
+    email: validateEmail(values.email),
+    password: validateNewPassword(values.password),
+  };
+}
+
+export function validatePasswordChange({
+  currentPassword,
+  newPassword,
+}: PasswordChange): FieldErrors<PasswordChange> {
+  return {
+    currentPassword: validatePassword(currentPassword),
+    newPassword:
+      validateNewPassword(newPassword) ??
+      (newPassword === currentPassword ? 'password_unchanged' : undefined),
   };
 }

@@ -1,18 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 
-import { useSession } from '@/contexts/SessionContext';
+import { useSessionState } from '@/contexts/SessionContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { UserServicesProvider } from '@/contexts/UserServicesContext';
 
+import { ActiveSessionNavigator } from './ActiveSessionNavigator';
 import { AuthNavigator } from './AuthNavigator';
-import { MainNavigator } from './MainNavigator';
 
-/** Selects the stack from the session's state. */
+/** Selects the stack from the session's state. A lock unmounts every signed-in screen. */
 export function RootNavigator(): ReactElement {
-  const session = useSession();
-  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const state = useSessionState();
   const { colors, colorScheme } = useTheme();
   const isDark = colorScheme === 'dark';
   const theme = {
@@ -25,10 +24,10 @@ export function RootNavigator(): ReactElement {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {state.status === 'active' ? (
         <UserServicesProvider services={state.services}>
-          <MainNavigator />
+          <ActiveSessionNavigator isBiometricOfferOpen={state.isBiometricOfferOpen} />
         </UserServicesProvider>
       ) : (
-        <AuthNavigator />
+        <AuthNavigator state={state} />
       )}
     </NavigationContainer>
   );

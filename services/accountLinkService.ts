@@ -9,3 +9,7 @@ export function fetchAccountLink(apiClient: ApiClient): Promise<AccountLink> {
 export function submitLinkCode(apiClient: ApiClient, code: string): Promise<void> {
   return apiClient.sendRequest({ method: 'POST', path: '/link', json: { code } });
 }
+
+export function unlinkCard(apiClient: ApiClient): Promise<AccountLink> {
+  return apiClient.requestJson({ method: 'DELETE', path: '/link/card' }, accountLinkSchema);
+}

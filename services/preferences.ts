@@ -7,9 +7,12 @@ import { createRecordStorage } from './storage/recordStorage';
 
 const RECORD_ID = 'preferences';
 
+export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
+export const APPEARANCE_CHOICES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
-  language: z.enum(['system', 'en', 'es']),
-  appearance: z.enum(['system', 'light', 'dark']),
+  language: z.enum(LANGUAGE_CHOICES),
+  appearance: z.enum(APPEARANCE_CHOICES),
   isBalanceHidden: z.boolean(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

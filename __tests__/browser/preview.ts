@@ -26,6 +26,7 @@ function createPreview(page, projectName, t) {
       await this.enterText(t('auth.email'), email);
       await this.enterText(t('auth.password'), password);
       await this.pressButton(t('auth.signIn.submit'));
+      await this.pressButton(t('auth.biometrics.skip'));
       await expect(findControl('tab', t('home.tabs.Home'))).toBeVisible();
     },
 

@@ -8,6 +8,7 @@ import { App } from '@/app/App';
 import { createEmulatedFirebase } from '@/dev/emulatedFirebase';
 import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
 import { createFakeDevice } from '@/dev/fakes/fakeDevice';
+import { createSessionStorage } from '@/services/session/sessionStorage';
 
 import { enterText, pressButton } from './interactions';
 import { createTestDependencies } from './testDependencies';
@@ -50,10 +51,16 @@ export async function waitForHome() {
   await screen.findByRole('tab', { name: 'Home', selected: true });
 }
 
+/** Goes from Sign in to Home, and declines the offer of biometrics. */
+export async function signIn(user) {
+  await submitCredentials(user);
+  await pressButton('Not now');
+  await waitForHome();
+}
+
 export async function renderSignedInApp(user, overrides = {}) {
   const app = renderApp(overrides);
-  await submitCredentials(user);
-  await waitForHome();
+  await signIn(user);
   return app;
 }
 
@@ -61,8 +68,10 @@ export function setNetworkState(app, isOnline) {
   return act(async () => app.device.network.setOnline(isOnline));
 }
 
-/** Restarts the app and returns to Home as the same user. It also works offline. */
+/** Restarts the app and unlocks it by biometrics, so it also returns to Home offline. */
 export async function restartSignedInApp(app) {
+  const storage = createSessionStorage(app.device);
+  await storage.writeSession({ ...(await storage.readSession()), isBiometricEnabled: true });
   const restartedApp = await restartApp(app);
   await waitForHome();
   return restartedApp;

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { ScrollContent } from '@/components/ui/Screen';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -14,13 +15,15 @@ interface AuthLayoutProps {
   title: string;
   message?: string;
   footer?: ReactNode;
+  onBack?(): void;
 }
 
-/** The logo above a card: the frame of every signed-out screen. */
+/** The logo above a card: the frame of the signed-out and locked screens. */
 export function AuthLayout({
   title,
   message,
   footer,
+  onBack,
   children,
 }: PropsWithChildren<AuthLayoutProps>): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +32,11 @@ export function AuthLayout({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView style={styles.screen}>
         <ScrollContent>
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
+            </View>
+          )}
           <View style={styles.content}>
             <View style={styles.brand}>
               <Image
@@ -60,6 +68,7 @@ export function AuthLayout({
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
+    back: { position: 'absolute', top: SPACING.xs, left: SPACING.xs, zIndex: 1 },
     content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
     brand: { alignItems: 'center', gap: SPACING.xs },
     logo: { width: 72, height: 72, marginBottom: SPACING.xs, borderRadius: RADIUS.dialog },

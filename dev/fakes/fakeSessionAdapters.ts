@@ -1,10 +1,45 @@
-import type { DeviceAdapters } from '@/device/adapters';
+import type { BiometricResult, Biometrics } from '@/device/biometrics';
+import type { ScreenPrivacy } from '@/device/screenPrivacy';
 
-export type FakeSessionAdapters = Pick<DeviceAdapters, 'biometrics' | 'screenPrivacy'>;
+interface FakeBiometrics extends Biometrics {
+  hasEnrollment: boolean;
+  /** The results of the next prompts. When it is empty, a prompt succeeds. */
+  results: BiometricResult[];
+  promptCount: number;
+}
+
+interface FakeScreenPrivacy extends ScreenPrivacy {
+  isAppSwitcherProtected: boolean;
+  appearance: string;
+}
+
+export interface FakeSessionAdapters {
+  biometrics: FakeBiometrics;
+  screenPrivacy: FakeScreenPrivacy;
+}
 
 export function createFakeSessionAdapters(): FakeSessionAdapters {
-  return {
-    biometrics: { isEnrolled: async () => false, authenticate: async () => 'unavailable' },
-    screenPrivacy: { protectAppSwitcher: async () => undefined },
+  const biometrics: FakeBiometrics = {
+    hasEnrollment: true,
+    results: [],
+    promptCount: 0,
+    isEnrolled: async () => biometrics.hasEnrollment,
+    async authenticate() {
+      if (!biometrics.hasEnrollment) return 'unavailable';
+      biometrics.promptCount += 1;
+      return biometrics.results.shift() ?? 'success';
+    },
   };
+  const screenPrivacy: FakeScreenPrivacy = {
+    isAppSwitcherProtected: false,
+    appearance: 'system',
+    async protectAppSwitcher() {
+      screenPrivacy.isAppSwitcherProtected = true;
+    },
+    dismissActionSheet: () => undefined,
+    setAppearance(appearance) {
+      screenPrivacy.appearance = appearance;
+    },
+  };
+  return { biometrics, screenPrivacy };
 }

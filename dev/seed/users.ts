@@ -21,9 +21,10 @@ export interface TestUserOptions {
   displayName?: string;
   homeZip?: string | null;
   isEmailVerified?: boolean;
+  hasProfile?: boolean;
 }
 
-const authAdminClient = createBearerClient('owner', `${IDENTITY_TOOLKIT_URL}/v1`);
+export const authAdminClient = createBearerClient('owner', `${IDENTITY_TOOLKIT_URL}/v1`);
 
 /** Creates an account and its profile in the emulators. */
 export async function createTestUser({
@@ -31,6 +32,7 @@ export async function createTestUser({
   displayName = 'Maria Alvarez',
   homeZip = null,
   isEmailVerified = true,
+  hasProfile = true,
 }: TestUserOptions = {}): Promise<TestUser> {
   const credentials = { email, password: TEST_PASSWORD };
   await authAdminClient.sendRequest({
@@ -54,6 +56,6 @@ export async function createTestUser({
     biometricEnabled: false,
     createdAt: new Date().toISOString(),
   };
-  await setDoc(doc(adminFirestore, 'users', localId), profile);
+  if (hasProfile) await setDoc(doc(adminFirestore, 'users', localId), profile);
   return { ...credentials, id: localId, displayName, idToken };
 }

@@ -1,57 +1,44 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { EmailField } from '@/components/auth/EmailField';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { PasswordErrorBanner } from '@/components/auth/PasswordErrorBanner';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
-import { useDependencies } from '@/contexts/DependenciesContext';
-import { useSession } from '@/contexts/SessionContext';
-import { SECOND_MS } from '@/domain/clock';
-import {
-  type Credentials,
-  normalizeEmail,
-  SIGN_IN_LOCKED_CODE,
-  validateCredentials,
-} from '@/domain/credentials';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useSession, useSessionState } from '@/contexts/SessionContext';
+import { validateCredentials } from '@/domain/credentials';
 import { useForm } from '@/hooks/useForm';
 import type { AuthScreenProps } from '@/navigation/types';
-import { hasErrorCode } from '@/services/appError';
-import { formatCountdown } from '@/utils/formatDate';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
   const session = useSession();
+  const state = useSessionState();
   const passwordInputRef = useRef<TextInput>(null);
-  const [lockout, setLockout] = useState<{ email: string; endsAtMs: number } | null>(null);
-
-  async function submitCredentials(credentials: Credentials): Promise<void> {
-    setLockout(null);
-    try {
-      await session.signIn(credentials);
-    } catch (error) {
-      if (!hasErrorCode(error, SIGN_IN_LOCKED_CODE) || !error.details.retryAfterSeconds)
-        throw error;
-      const endsAtMs = clock.getTimeMs() + error.details.retryAfterSeconds * SECOND_MS;
-      setLockout({ email: normalizeEmail(credentials.email), endsAtMs });
-    }
-  }
-
   const form = useForm({
     initialValues: { email: '', password: '' },
     validate: validateCredentials,
-    onSubmit: submitCredentials,
+    onSubmit: session.signIn,
   });
-  const lockoutSeconds = useCountdown(
-    lockout?.email === normalizeEmail(form.values.email) ? lockout.endsAtMs : null,
-  );
 
   return (
-    <AuthLayout title={t('auth.signIn.title')}>
+    <AuthLayout
+      title={t('auth.signIn.title')}
+      onBack={state.status === 'locked' ? navigation.goBack : undefined}
+      footer={
+        <Button
+          variant="secondary"
+          label={t('auth.signIn.signUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      }
+    >
+      {state.status === 'signedOut' && state.isRevoked && (
+        <Banner tone="warning" message={t('auth.signIn.revoked')} />
+      )}
       <EmailField
         {...form.getTextFieldProps('email')}
         returnKeyType="next"
@@ -65,14 +52,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <ErrorBanner error={form.submitError} />
-      {lockoutSeconds > 0 && (
-        <Banner
-          tone="error"
-          icon="lock-clock"
-          message={t('auth.signIn.locked', { time: formatCountdown(lockoutSeconds) })}
-        />
-      )}
+      <PasswordErrorBanner error={form.submitError} />
       {/* Enabled during a lockout, because a password reset ends the lockout early. */}
       <Button label={t('auth.signIn.submit')} onPress={form.submit} isLoading={form.isSubmitting} />
       <Button

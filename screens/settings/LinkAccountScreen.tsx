@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailVerificationStep } from '@/components/settings/EmailVerificationStep';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { Panel } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -9,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useUserServices } from '@/contexts/UserServicesContext';
 import { validateLinkCode } from '@/domain/accountLink';
+import { useEmailVerification } from '@/hooks/auth/useEmailVerification';
 import { useForm } from '@/hooks/useForm';
 import type { MainScreenProps } from '@/navigation/types';
 import { submitLinkCode } from '@/services/accountLinkService';
@@ -17,6 +19,7 @@ export function LinkAccountScreen({ navigation }: MainScreenProps<'LinkAccount'>
   const { t } = useTranslation();
   const { apiClient, queryClient } = useUserServices();
   const showToast = useShowToast();
+  const verificationQuery = useEmailVerification();
   const form = useForm({
     initialValues: { code: '' },
     validate: ({ code }) => ({ code: validateLinkCode(code) }),
@@ -24,10 +27,17 @@ export function LinkAccountScreen({ navigation }: MainScreenProps<'LinkAccount'>
       await submitLinkCode(apiClient, code);
       await queryClient.invalidateQueries();
       showToast({ tone: 'success', message: t('settings.link.linked') });
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 
+  if (verificationQuery.data === false) {
+    return (
+      <Screen title={t('settings.link.title')}>
+        <EmailVerificationStep query={verificationQuery} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('settings.link.title')}

@@ -1,7 +1,10 @@
-import { signOut } from 'firebase/auth';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 
+import type { BiometricLabels } from '@/device/biometrics';
 import type { Credentials } from '@/domain/credentials';
+import { reportError } from '@/services/appError';
 import type { AppDependencies } from '@/services/dependencies';
+import { discardUnsentData, eraseUserData } from '@/services/storage/userData';
 import {
   clearUserCaches,
   type SessionUser,
@@ -9,55 +12,146 @@ import {
   type UserServices,
 } from '@/services/userServices';
 import { createStore, type ReadonlyStore } from '@/utils/store';
+import { createTaskQueue } from '@/utils/taskQueue';
 
 import { signInWithPassword } from './authService';
-
-const SESSION_USER_KEY = 'sessionUser';
-
-export type SessionState = { status: 'signedOut' } | { status: 'active'; services: UserServices };
+import {
+  INITIAL_SESSION_STATE,
+  reduceSessionState,
+  type SessionEvent,
+  type SessionState,
+} from './sessionState';
+import { createSessionStorage } from './sessionStorage';
+import { subscribeToSessionTimeout } from './sessionTimeout';
+import { registerUser, type SignUpRequest } from './signUpService';
 
 export interface Session extends ReadonlyStore<SessionState> {
+  /** Unlocks a locked session of the same user, and replaces that of another user. */
   signIn(credentials: Credentials): Promise<void>;
+  signUp(request: SignUpRequest): Promise<void>;
+  /** Shows one prompt, unless the password is required. Needs no network. */
+  unlockWithBiometrics(labels: BiometricLabels): Promise<void>;
+  setBiometricEnabled(isBiometricEnabled: boolean): Promise<void>;
+  closeBiometricOffer(): void;
+  /** Clears the caches and the biometric flag. Pending uploads stay for the user's next sign-in. */
   signOut(): Promise<void>;
+  signOutAndDiscardUploads(userId: string): Promise<void>;
+  /** Leaves nothing of `userId` on the device, even if the session has ended already. */
+  signOutAndEraseUser(userId: string): Promise<void>;
   /** Stops background work and keeps the stored session. */
   dispose(): Promise<void>;
 }
 
-/** Restores the user from the app's own record: offline, Firebase Auth takes up to 60 s to start. */
+/** Runs the effects around the state machine. A stored session always starts locked. */
 export async function restoreSession(dependencies: AppDependencies): Promise<Session> {
-  const { auth, device } = dependencies;
-  const store = createStore<SessionState>({ status: 'signedOut' });
+  const { auth, clock, device } = dependencies;
+  const storage = createSessionStorage(device);
+  const store = createStore(INITIAL_SESSION_STATE);
+  // Everything that writes the stored session runs in this queue. A lock is synchronous.
+  const enqueueTask = createTaskQueue();
 
-  async function activateSession(user: SessionUser): Promise<void> {
-    store.setState({ status: 'active', services: await startUserServices(dependencies, user) });
+  function dispatchEvent(event: SessionEvent): void {
+    store.setState(reduceSessionState(store.getState(), event));
   }
 
-  const storedUser = await device.secureStore.getItem(SESSION_USER_KEY);
-  if (storedUser) await activateSession(JSON.parse(storedUser) as SessionUser);
+  function getServices(): UserServices | null {
+    const state = store.getState();
+    return state.status === 'signedOut' ? null : state.services;
+  }
+
+  function startServices(user: SessionUser): Promise<UserServices> {
+    return startUserServices(dependencies, user, () => {
+      enqueueTask(async () => {
+        if (getServices()?.user === user) await endSession({ isRevoked: true });
+      }).catch(reportError);
+    });
+  }
+
+  async function releaseCurrentUser(): Promise<void> {
+    const services = getServices();
+    if (!services) return;
+    await storage.removeSession();
+    await services.stop();
+    await clearUserCaches(device, services.user.id).catch(reportError);
+  }
+
+  async function startSession(user: SessionUser): Promise<void> {
+    if (getServices()?.user.id === user.id) return dispatchEvent({ type: 'passwordAccepted' });
+    await releaseCurrentUser();
+    dispatchEvent({ type: 'signedOut', isRevoked: false });
+    await storage.writeSession({ user, isBiometricEnabled: false });
+    dispatchEvent({ type: 'signedIn', services: await startServices(user) });
+  }
+
+  async function endSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
+    await releaseCurrentUser();
+    // Not awaited: on a poor connection it waits up to 60 s for Firebase Auth to start.
+    signOut(auth).catch(reportError);
+    dispatchEvent({ type: 'signedOut', isRevoked });
+  }
+
+  /** Firebase Auth drops a revoked user, and restores one that a previous install left. */
+  async function reconcileFirebaseUser(): Promise<void> {
+    const userId = getServices()?.user.id;
+    if (auth.currentUser?.uid === userId) return;
+    await (userId ? endSession({ isRevoked: true }) : signOut(auth));
+  }
+
+  const storedSession = await storage.readSession();
+  if (storedSession) {
+    const { user, isBiometricEnabled } = storedSession;
+    dispatchEvent({ type: 'restored', services: await startServices(user), isBiometricEnabled });
+  }
+  const unsubscribers = [
+    subscribeToSessionTimeout(device.appState, clock, () => dispatchEvent({ type: 'timedOut' })),
+    onAuthStateChanged(auth, () => void enqueueTask(reconcileFirebaseUser).catch(reportError)),
+  ];
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
 
-    async signIn(credentials) {
-      const { uid, email } = await signInWithPassword(dependencies, credentials);
-      const user = { id: uid, email: email ?? credentials.email };
-      await device.secureStore.setItem(SESSION_USER_KEY, JSON.stringify(user));
-      await activateSession(user);
+    signIn: (credentials) =>
+      enqueueTask(async () => startSession(await signInWithPassword(dependencies, credentials))),
+
+    signUp: (request) =>
+      enqueueTask(async () => startSession(await registerUser(dependencies, request))),
+
+    async unlockWithBiometrics(labels) {
+      const state = store.getState();
+      if (state.status !== 'locked' || state.isPasswordRequired) return;
+      dispatchEvent({ type: 'promptStarted' });
+      const result = await device.biometrics.authenticate(labels);
+      if (getServices() === state.services) dispatchEvent({ type: 'promptEnded', result });
     },
 
-    async signOut() {
-      const state = store.getState();
-      if (state.status !== 'active') return;
-      await state.services.stop();
-      await device.secureStore.removeItem(SESSION_USER_KEY);
-      await Promise.all([signOut(auth), clearUserCaches(device, state.services.user.id)]);
-      store.setState({ status: 'signedOut' });
-    },
+    setBiometricEnabled: (isBiometricEnabled) =>
+      enqueueTask(async () => {
+        const state = store.getState();
+        if (state.status !== 'active') return;
+        await storage.writeSession({ user: state.services.user, isBiometricEnabled });
+        dispatchEvent({ type: 'biometricFlagChanged', isBiometricEnabled });
+      }),
+
+    closeBiometricOffer: () => dispatchEvent({ type: 'biometricOfferClosed' }),
+
+    signOut: () => enqueueTask(() => endSession({ isRevoked: false })),
+
+    signOutAndDiscardUploads: (userId) =>
+      enqueueTask(async () => {
+        await endSession({ isRevoked: false });
+        await discardUnsentData(device, userId);
+      }),
+
+    signOutAndEraseUser: (userId) =>
+      enqueueTask(async () => {
+        await endSession({ isRevoked: false });
+        await eraseUserData(device, userId);
+      }),
 
     async dispose() {
-      const state = store.getState();
-      if (state.status === 'active') await state.services.stop();
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      await getServices()?.stop();
     },
   };
 }

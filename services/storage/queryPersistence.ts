@@ -102,7 +102,11 @@ export async function startQueryPersistence(
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
     if (query.queryKey[0] !== PERSISTED_KEY_PREFIX) return;
-    if (event.type === 'removed') {
+    const isReset =
+      event.type === 'updated' &&
+      event.action.type === 'setState' &&
+      query.state.data === undefined;
+    if (event.type === 'removed' || isReset) {
       enqueueTask(() => removeQuery(query.queryHash)).catch(reportError);
     } else if (event.type === 'updated' && event.action.type === 'success') {
       enqueueTask(() => storeQuery(query)).catch(reportError);

@@ -5,8 +5,8 @@ import { enterText, pressButton } from '@/__tests__/support/interactions';
 import {
   renderApp,
   renderSignedInApp,
+  signIn,
   submitCredentials,
-  waitForHome,
 } from '@/__tests__/support/renderApp';
 import { createTestUser } from '@/dev/seed/users';
 
@@ -14,8 +14,7 @@ test('signs in with an e-mail that has surrounding spaces and capitals', async (
   const user = await createTestUser();
   const app = renderApp();
 
-  await submitCredentials({ ...user, email: ` ${user.email.toUpperCase()} ` });
-  await waitForHome();
+  await signIn({ ...user, email: ` ${user.email.toUpperCase()} ` });
 
   expect(app.auth.currentUser.email).toBe(user.email);
 });

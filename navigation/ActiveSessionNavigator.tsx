@@ -1,0 +1,31 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { type ReactElement, useEffect } from 'react';
+
+import { PrivacyCover } from '@/components/auth/PrivacyCover';
+import { ToastProvider } from '@/components/ui/Toast';
+import { useDependencies } from '@/contexts/DependenciesContext';
+import { useBiometricMirror } from '@/hooks/auth/useBiometricMirror';
+import { EnableBiometricsScreen } from '@/screens/auth/EnableBiometricsScreen';
+
+import { MainNavigator } from './MainNavigator';
+
+/** Holds the toasts and action sheets too, so that none stays above the lock screen. */
+export function ActiveSessionNavigator({
+  isBiometricOfferOpen,
+}: {
+  isBiometricOfferOpen: boolean;
+}): ReactElement {
+  const { screenPrivacy } = useDependencies().device;
+  useEffect(() => () => screenPrivacy.dismissActionSheet(), [screenPrivacy]);
+  useBiometricMirror();
+  return (
+    <>
+      <ActionSheetProvider>
+        <ToastProvider>
+          {isBiometricOfferOpen ? <EnableBiometricsScreen /> : <MainNavigator />}
+        </ToastProvider>
+      </ActionSheetProvider>
+      <PrivacyCover />
+    </>
+  );
+}

@@ -5,6 +5,7 @@ import type { ExternalDependencies, FirebaseDependencies } from '@/functions/src
 import { createPasswordVerifier } from '@/functions/src/signIn/passwordVerifier';
 
 import { createFakeCardProcessor } from './fakeCardProcessor';
+import { createFakePaymentProcessor } from './fakePaymentProcessor';
 
 export function createDevDependencies(firebase: FirebaseDependencies): ExternalDependencies {
   return {
@@ -15,5 +16,6 @@ export function createDevDependencies(firebase: FirebaseDependencies): ExternalD
     ),
     verifyPassword: createPasswordVerifier(IDENTITY_TOOLKIT_URL, API_KEY),
     cardProcessor: createFakeCardProcessor(firebase),
+    paymentProcessor: createFakePaymentProcessor(firebase),
   };
 }

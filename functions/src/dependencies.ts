@@ -5,6 +5,7 @@ import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { type Clock, systemClock } from '@/domain/clock';
 
 import type { CardProcessor } from './card/cardProcessor';
+import type { PaymentProcessor } from './credit/paymentProcessor';
 import type { PasswordVerifier } from './signIn/passwordVerifier';
 import { type BlobStore, createFirestoreBlobStore } from './storage/blobStore';
 
@@ -25,6 +26,7 @@ export interface ExternalDependencies {
   dataDirectory: string;
   verifyPassword: PasswordVerifier;
   cardProcessor: CardProcessor;
+  paymentProcessor: PaymentProcessor;
 }
 
 export type ServerDependencies = FirebaseDependencies & ExternalDependencies;

@@ -4,6 +4,7 @@ import { requireSetting } from '@/domain/settings';
 
 import { createHttpCardProcessor } from './card/cardProcessor';
 import { createFunctions } from './createFunctions';
+import { createHttpPaymentProcessor } from './credit/paymentProcessor';
 import { createPasswordVerifier } from './signIn/passwordVerifier';
 
 function readSetting(name: string): string {
@@ -11,7 +12,7 @@ function readSetting(name: string): string {
 }
 
 export const { api, refuseLockedSignIn } = createFunctions({
-  secretNames: ['BACK_OFFICE_KEY', 'CARD_PROCESSOR_SECRET'],
+  secretNames: ['BACK_OFFICE_KEY', 'CARD_PROCESSOR_SECRET', 'PAYMENT_PROCESSOR_SECRET'],
   createExternalDependencies: () => ({
     backOfficeKey: readSetting('BACK_OFFICE_KEY'),
     dataDirectory: path.join(__dirname, '../data'),
@@ -22,6 +23,10 @@ export const { api, refuseLockedSignIn } = createFunctions({
     cardProcessor: createHttpCardProcessor({
       baseUrl: readSetting('CARD_PROCESSOR_URL'),
       secret: readSetting('CARD_PROCESSOR_SECRET'),
+    }),
+    paymentProcessor: createHttpPaymentProcessor({
+      baseUrl: readSetting('PAYMENT_PROCESSOR_URL'),
+      secret: readSetting('PAYMENT_PROCESSOR_SECRET'),
     }),
   }),
 });

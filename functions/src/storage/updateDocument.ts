@@ -16,6 +16,7 @@ export function isWriteConflict(error: unknown): boolean {
 /**
  * Writes `getNextData(currentData)` with optimistic concurrency: after a concurrent write it reads
  * the document and calls `getNextData` again. Unlike a transaction, it holds no lock.
+ * It writes nothing if `getNextData` returns `currentData` itself.
  */
 export async function updateDocument<Data extends DocumentData>(
   reference: DocumentReference,
@@ -23,7 +24,9 @@ export async function updateDocument<Data extends DocumentData>(
 ): Promise<Data> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     const snapshot = await reference.get();
-    const nextData = getNextData(snapshot.data() as Data | undefined);
+    const currentData = snapshot.data() as Data | undefined;
+    const nextData = getNextData(currentData);
+    if (nextData === currentData) return nextData;
     try {
       if (snapshot.exists)
         await reference.update(nextData, { lastUpdateTime: snapshot.updateTime });

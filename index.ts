@@ -5,6 +5,7 @@ import { registerApp } from '@/app/registerApp';
 import { createDeviceAdapters } from '@/device/adapters';
 import { systemClock } from '@/domain/clock';
 import { requireSetting } from '@/domain/settings';
+import { createHttpCardTokenizer } from '@/services/credit/cardTokenizer';
 import { createFirebaseServices } from '@/services/firebase';
 import { createApiMediaStore } from '@/services/items/mediaStore';
 
@@ -25,5 +26,13 @@ registerApp({
   fetch,
   clock: systemClock,
   device,
+  cardTokenizer: createHttpCardTokenizer({
+    baseUrl: requireSetting('EXPO_PUBLIC_TOKENIZER_URL', process.env.EXPO_PUBLIC_TOKENIZER_URL),
+    publishableKey: requireSetting(
+      'EXPO_PUBLIC_TOKENIZER_KEY',
+      process.env.EXPO_PUBLIC_TOKENIZER_KEY,
+    ),
+    fetch,
+  }),
   createMediaStore: createApiMediaStore,
 });

@@ -7,6 +7,7 @@ import { createApiMediaStore } from '@/services/items/mediaStore';
 import type { DevPlatform } from './devPlatform';
 import { createEmulatedFirebase } from './emulatedFirebase';
 import { getDevApiUrl } from './emulatorSettings';
+import { fakeCardTokenizer } from './fakeCardTokenizer';
 import { createFakeMediaStore } from './fakeMediaStore';
 
 // Some native modules throw when a browser imports them, so only one platform module is loaded.
@@ -22,6 +23,7 @@ registerApp({
   fetch,
   clock: systemClock,
   device,
+  cardTokenizer: fakeCardTokenizer,
   createMediaStore:
     process.env.EXPO_PUBLIC_MEDIA_STORE === 'fake' ? createFakeMediaStore : createApiMediaStore,
 });

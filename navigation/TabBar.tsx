@@ -17,6 +17,7 @@ const ICONS_BY_TAB: Record<keyof TabParamList, IconName> = {
   Home: 'home',
   Taxes: 'description',
   Card: 'credit-card',
+  Credit: 'account-balance',
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/device/adapters';
 import type { Clock } from '@/domain/clock';
 
 import type { Fetch } from './apiClient';
+import type { CardTokenizer } from './credit/cardTokenizer';
 import type { FirebaseServices } from './firebase';
 import type { MediaStoreFactory } from './items/mediaStore';
 
@@ -11,5 +12,6 @@ export interface AppDependencies extends FirebaseServices {
   fetch: Fetch;
   clock: Clock;
   device: DeviceAdapters;
+  cardTokenizer: CardTokenizer;
   createMediaStore: MediaStoreFactory;
 }

@@ -1,4 +1,5 @@
 import { getDevApiUrl } from '@/dev/emulatorSettings';
+import { fakeCardTokenizer } from '@/dev/fakeCardTokenizer';
 import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { createApiMediaStore } from '@/services/items/mediaStore';
 
@@ -11,6 +12,7 @@ export function createTestDependencies(device) {
         ? fetch(url, init)
         : Promise.reject(new Error('The device is offline')),
     clock: createFakeClock(),
+    cardTokenizer: fakeCardTokenizer,
     createMediaStore: createApiMediaStore,
     device,
   };

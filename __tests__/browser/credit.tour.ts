@@ -4,6 +4,8 @@ import { createLinkedTestUser } from '@/dev/seed/customers';
 import { seedSampleCredit } from '@/dev/seed/sampleCredit';
 import { createTestUser } from '@/dev/seed/users';
 
+import { test } from './preview';
+
 test('credit line and a prepaid-card payment', async ({ preview, context }) => {
   const { t } = preview;
   const user = await createLinkedTestUser();

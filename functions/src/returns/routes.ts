@@ -1,3 +1,59 @@
+import { PDF_MIME_TYPE } from '@/domain/returns/returnPdf';
+import { idSchema } from '@/domain/validation';
+import { z } from '@/domain/zod';
+import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
+import { getBinaryBody } from '@/functions/src/http/binaryBody';
+import { parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
-export const registerReturnRoutes: RouteRegistrar = () => undefined;
+import { deleteReturn, storeReturn, storeReturnPdf } from './officeReturns';
+import { parseReturnRequest } from './returnRequest';
+import { listReturns, readReturn, readReturnPdf } from './userReturns';
+
+const OFFICE_RETURN_PATH = '/customers/:customerId/returns/:returnId';
+
+const returnParamsSchema = z.object({ returnId: idSchema });
+const returnKeySchema = z.object({ customerId: idSchema, returnId: idSchema });
+
+export const registerReturnRoutes: RouteRegistrar = (
+  { userRouter, backOfficeRouter },
+  dependencies,
+) => {
+  const { auth, firestore } = dependencies;
+
+  userRouter.get('/returns', async (_request, response) => {
+    response.json({ returns: await listReturns(firestore, getUserId(response)) });
+  });
+
+  userRouter.get('/returns/:returnId', async (request, response) => {
+    const { returnId } = parseRequest(returnParamsSchema, request.params);
+    response.json(await readReturn(firestore, getUserId(response), returnId));
+  });
+
+  userRouter.get(
+    '/returns/:returnId/pdf',
+    requireUnrevokedToken(auth),
+    async (request, response) => {
+      const { returnId } = parseRequest(returnParamsSchema, request.params);
+      const bytes = await readReturnPdf(dependencies, getUserId(response), returnId);
+      response.type(PDF_MIME_TYPE).send(bytes);
+    },
+  );
+
+  backOfficeRouter.put(OFFICE_RETURN_PATH, async (request, response) => {
+    const key = parseRequest(returnKeySchema, request.params);
+    await storeReturn(firestore, key, parseReturnRequest(request.body));
+    response.status(204).end();
+  });
+
+  backOfficeRouter.put(`${OFFICE_RETURN_PATH}/pdf`, async (request, response) => {
+    const key = parseRequest(returnKeySchema, request.params);
+    await storeReturnPdf(dependencies, key, getBinaryBody(request));
+    response.status(204).end();
+  });
+
+  backOfficeRouter.delete(OFFICE_RETURN_PATH, async (request, response) => {
+    await deleteReturn(dependencies, parseRequest(returnKeySchema, request.params));
+    response.status(204).end();
+  });
+};

@@ -1,19 +1,71 @@
-import type { ReactElement } from 'react';
-import { WebView } from 'react-native-webview';
+import { File } from 'expo-file-system';
+import { type ReactElement, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
-export interface PdfViewProps {
-  /** The URI of a local file, from a `FileStore` or the `MediaStore`. */
-  uri: string;
-  onError(errorCode: 'pdf_damaged' | 'pdf_password_protected' | 'pdf_viewer_failed'): void;
+import type { PdfErrorCode } from '@/pdfViewer/messages';
+
+import { type PdfViewProps, usePdfViewerBridge } from './usePdfViewerBridge';
+
+export type { PdfViewProps };
+
+/** Returns the props of a WebView that loads only `allowedUrl` and reports its own failures. */
+function createWebViewProps(allowedUrl: string, onError: PdfViewProps['onError']): WebViewProps {
+  const reportFailure = (): void => onError('pdf_viewer_failed');
+  return {
+    // A URL outside originWhitelist opens in the browser, so all pass it and are refused here.
+    originWhitelist: ['*'],
+    onShouldStartLoadWithRequest: ({ url }) => url === allowedUrl,
+    allowsLinkPreview: false,
+    onError: reportFailure,
+    onRenderProcessGone: reportFailure,
+    onContentProcessDidTerminate: reportFailure,
+    style: styles.webView,
+  };
 }
 
-/** Fills its parent with the zoomable pages of a PDF. */
-export function PdfView({ uri, onError }: PdfViewProps): ReactElement {
+function PdfJsView(props: PdfViewProps): ReactElement | null {
+  const webViewRef = useRef<WebView>(null);
+  const { html, handleMessage } = usePdfViewerBridge(props, {
+    readText: async (uri) => new File(uri).text(),
+    readBase64: async (uri) => new File(uri).base64(),
+    postMessage: (message) => webViewRef.current?.postMessage(message),
+  });
+  if (html === null) return null;
   return (
     <WebView
-      source={{ uri }}
-      originWhitelist={['*']}
-      onError={() => onError('pdf_viewer_failed')}
+      {...createWebViewProps('about:blank', props.onError)}
+      ref={webViewRef}
+      source={{ html }}
+      nestedScrollEnabled
+      onMessage={({ nativeEvent }) => handleMessage(nativeEvent.data)}
     />
   );
 }
+
+function WebKitPdfView({ uri, onLoad, onError }: PdfViewProps): ReactElement {
+  return <WebView {...createWebViewProps(uri, onError)} source={{ uri }} onLoad={onLoad} />;
+}
+
+/**
+ * Fills its parent with the zoomable pages of a PDF. Both platforms use pdf.js: Android's WebView
+ * renders no PDF, and WebKit's renderer does not report a damaged or password-protected file.
+ */
+export function PdfView(props: PdfViewProps): ReactElement {
+  const [usesWebKitRenderer, setUsesWebKitRenderer] = useState(false);
+
+  function handlePdfJsError(errorCode: PdfErrorCode): void {
+    // pdf.js needs iOS 18. WebKit renders a local PDF itself, if the extension identifies it.
+    const hasWebKitRenderer = Platform.OS === 'ios' && props.uri.endsWith('.pdf');
+    if (errorCode === 'pdf_viewer_failed' && hasWebKitRenderer) setUsesWebKitRenderer(true);
+    else props.onError(errorCode);
+  }
+
+  return usesWebKitRenderer ? (
+    <WebKitPdfView {...props} />
+  ) : (
+    <PdfJsView {...props} onError={handlePdfJsError} />
+  );
+}
+
+const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });

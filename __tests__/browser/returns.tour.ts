@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { generatePasswordProtectedPdf } from '@/__tests__/support/generatedPdfs';
 import { buildReturnDetails, buildStatusHistory } from '@/__tests__/support/testReturns';
+import { createBorrower } from '@/dev/seed/creditLines';
 import { createLinkedTestUser } from '@/dev/seed/customers';
 import { storeTestReturn } from '@/dev/seed/returns';
 import { seedSampleReturns } from '@/dev/seed/sampleReturns';
@@ -17,7 +18,7 @@ async function openReturnList(preview) {
 test('sample returns', async ({ page, preview, context }) => {
   const { t } = preview;
   const taxYear = new Date().getFullYear() - 1;
-  const user = await createLinkedTestUser();
+  const user = await createBorrower();
   await seedSampleReturns(user);
   await preview.signIn(user);
   await preview.saveScreenshot('returns-home');

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,25 +7,40 @@ import { Banner } from '@/components/ui/Banner';
 import { Panel } from '@/components/ui/Panel';
 import { SectionTitle } from '@/components/ui/SectionHeader';
 import { useDateFormatter } from '@/contexts/LanguageContext';
-import {
-  type CreditPaymentDue,
-  getRefundHoldEndDate,
-  isCreditDueDuringHold,
-} from '@/domain/returns/refundHold';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { getRefundHoldEndDate, isCreditDueDuringHold } from '@/domain/returns/refundHold';
 import type { TaxReturn } from '@/domain/returns/taxReturn';
+import { useCredit } from '@/hooks/credit/useCredit';
 import { useToday } from '@/hooks/useToday';
 import { formatMoney } from '@/utils/formatMoney';
 
-interface RefundHoldPanelProps {
-  taxReturn: TaxReturn;
-  creditLine?: CreditPaymentDue | null;
+function CreditDueWarning({ holdEndDate }: { holdEndDate: CalendarDate }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useDateFormatter();
+  const { line } = useCredit();
+  if (!line || !isCreditDueDuringHold(line, holdEndDate)) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      title={t('returns.hold.creditDue.title')}
+      message={t('returns.hold.creditDue.message', {
+        amount: formatMoney(line.minDueCents),
+        date: formatDate(line.dueDate),
+      })}
+      actions={[
+        {
+          label: t('returns.hold.creditDue.action'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Credit' }, { pop: true }),
+        },
+      ]}
+    />
+  );
 }
 
 /** Renders nothing unless the mid-February hold applies to the refund today. */
-export function RefundHoldPanel({
-  taxReturn,
-  creditLine,
-}: RefundHoldPanelProps): ReactElement | null {
+export function RefundHoldPanel({ taxReturn }: { taxReturn: TaxReturn }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const holdEndDate = getRefundHoldEndDate(taxReturn, useToday());
@@ -36,16 +52,7 @@ export function RefundHoldPanel({
       <AppText color="textSecondary">
         {t('returns.hold.message', { date: formatDate(holdEndDate) })}
       </AppText>
-      {creditLine && isCreditDueDuringHold(creditLine, holdEndDate) && (
-        <Banner
-          tone="warning"
-          title={t('returns.hold.creditDue.title')}
-          message={t('returns.hold.creditDue.message', {
-            amount: formatMoney(creditLine.minDueCents),
-            date: formatDate(creditLine.dueDate),
-          })}
-        />
-      )}
+      <CreditDueWarning holdEndDate={holdEndDate} />
     </Panel>
   );
 }

@@ -1,11 +1,7 @@
 import type { CalendarDate } from '@/domain/calendarDate';
+import type { CreditLine } from '@/domain/credit/creditLine';
 
 import type { TaxReturn } from './taxReturn';
-
-export interface CreditPaymentDue {
-  minDueCents: number;
-  dueDate: CalendarDate;
-}
 
 /**
  * The PATH Act bars the IRS from issuing a refund with the earned income credit or the refundable
@@ -23,7 +19,7 @@ export function getRefundHoldEndDate(
 
 /** Includes `holdEndDate`, because a refund issued on that day reaches the card later. */
 export function isCreditDueDuringHold(
-  { minDueCents, dueDate }: CreditPaymentDue,
+  { minDueCents, dueDate }: Pick<CreditLine, 'minDueCents' | 'dueDate'>,
   holdEndDate: CalendarDate,
 ): boolean {
   return minDueCents > 0 && dueDate <= holdEndDate;

@@ -70,6 +70,7 @@ test('the focused field and the result both fit above a keyboard', async ({ prev
   await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
 
   await enterFields(preview, { withheld: '5,000', wages: '40,000' });
+  await scrollToText(page, t('estimates.labels.wages'));
 
   const result = t('estimates.outcomeAmounts.refund', { amount: '$2,380.00' });
   await expect(page.getByLabel(t('estimates.result.labelled', { result }))).toBeInViewport({

@@ -14,7 +14,7 @@ import { formatResult, TONES_BY_OUTCOME } from './outcomeAppearance';
 
 interface EstimateFooterProps {
   form: EstimateForm;
-  hasUnsavedChanges: boolean;
+  isSaved: boolean;
 }
 
 /** Names the first invalid field, which can be outside the visible part of the form. */
@@ -35,7 +35,7 @@ function MissingResult({ form }: { form: EstimateForm }): ReactElement {
 }
 
 /** The current result and Save, in one row, so that a small screen fits a field above them. */
-export function EstimateFooter({ form, hasUnsavedChanges }: EstimateFooterProps): ReactElement {
+export function EstimateFooter({ form, isSaved }: EstimateFooterProps): ReactElement {
   const { t } = useTranslation();
   if (!form.result) return <MissingResult form={form} />;
 
@@ -62,8 +62,8 @@ export function EstimateFooter({ form, hasUnsavedChanges }: EstimateFooterProps)
         </AppText>
       </View>
       <Button
-        label={t(hasUnsavedChanges ? 'common.save' : 'estimates.form.saved')}
-        isDisabled={!hasUnsavedChanges}
+        label={t(isSaved ? 'estimates.form.saved' : 'common.save')}
+        isDisabled={isSaved}
         isLoading={form.isSubmitting}
         onPress={form.submit}
         style={styles.button}

@@ -6,7 +6,7 @@ import { BUNDLED_TAX_PARAMETERS } from '@/domain/tax';
 import type { LinkedTestUser } from './customers';
 import { createTestEstimate } from './estimates';
 
-/** Its income tax exceeds its child credit, so a cash donation changes its result. */
+/** It has taxable income, so from 2026 a cash donation raises its refund. */
 const SAMPLE_HOUSEHOLD: Partial<EstimateInput> = {
   filingStatus: 'hoh',
   taxpayerAge: 34,

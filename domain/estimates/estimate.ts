@@ -49,6 +49,12 @@ export function toTaxInput({
   };
 }
 
+/** Compares only the fields that the user enters, so either argument can be a `SavedEstimate`. */
+export function hasSameInput(first: EstimateInput, second: EstimateInput): boolean {
+  const fieldNames = Object.keys(estimateFieldsSchema.shape) as (keyof EstimateInput)[];
+  return fieldNames.every((name) => first[name] === second[name]);
+}
+
 export function areTipsAndOvertimeWithinWages(input: EstimateInput): boolean {
   return input.qualifiedTipsCents + input.overtimePayCents <= input.wagesCents;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import type { SavedEstimate } from '@/domain/estimates/estimate';
+import { hasSameInput, type SavedEstimate } from '@/domain/estimates/estimate';
 import {
   createEmptyEstimateForm,
   type EstimateFormValues,
@@ -16,10 +16,12 @@ import { formatEstimateForm } from '@/utils/formatEstimateForm';
 
 import { useEstimateDraft } from './useEstimateDraft';
 import { type EstimateForm, useEstimateForm } from './useEstimateForm';
-import { useEstimateMutations } from './useSavedEstimates';
+import { useEstimateMutations, useSavedEstimates } from './useSavedEstimates';
 
 interface Estimator {
   form: EstimateForm;
+  /** True if the list of saved estimates has one with the form's input. */
+  isSaved: boolean;
   hasUnsavedChanges: boolean;
   /** True if the form opened with a draft that is still neither saved nor discarded. */
   isDraftRestored: boolean;
@@ -39,25 +41,28 @@ export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const { saveEstimate } = useEstimateMutations();
+  const { data: savedEstimates = [] } = useSavedEstimates();
   const today = useToday();
   const draft = useEstimateDraft(estimate?.id ?? null);
-  const [savedValues, setSavedValues] = useState(() =>
+  const [baselineValues, setBaselineValues] = useState(() =>
     estimate ? formatEstimateForm(estimate) : createEmptyEstimateForm(getDefaultTaxYear(today)),
   );
   const [restoredValues, setRestoredValues] = useState(draft.readValues);
 
   async function saveValues(values: EstimateFormValues): Promise<void> {
     await saveEstimate(toEstimateInput(values));
-    setSavedValues(values);
+    setBaselineValues(values);
     setRestoredValues(undefined);
     haptics.notifySuccess();
     showToast({ tone: 'success', message: t('estimates.form.savedMessage') });
   }
 
-  const form = useEstimateForm(restoredValues ?? savedValues, (values) =>
+  const form = useEstimateForm(restoredValues ?? baselineValues, (values) =>
     saveValues(values).catch(showErrorToast),
   );
-  const hasUnsavedChanges = !areValuesEqual(form.values, savedValues);
+  const hasUnsavedChanges = !areValuesEqual(form.values, baselineValues);
+  const input = toEstimateInput(form.values);
+  const isSaved = savedEstimates.some((savedEstimate) => hasSameInput(savedEstimate, input));
 
   useEffect(() => {
     if (hasUnsavedChanges) draft.writeValues(form.values);
@@ -67,9 +72,15 @@ export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
   function discardChanges(): void {
     // The screen can unmount before the effect runs again.
     draft.removeValues();
-    form.updateValues(() => savedValues);
+    form.updateValues(() => baselineValues);
     setRestoredValues(undefined);
   }
 
-  return { form, hasUnsavedChanges, isDraftRestored: restoredValues !== undefined, discardChanges };
+  return {
+    form,
+    isSaved,
+    hasUnsavedChanges,
+    isDraftRestored: restoredValues !== undefined,
+    discardChanges,
+  };
 }

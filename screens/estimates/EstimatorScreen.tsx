@@ -19,14 +19,12 @@ export function EstimatorScreen({ route }: MainScreenProps<'Estimator'>): ReactE
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const estimate = route.params?.estimate;
-  const { form, hasUnsavedChanges, isDraftRestored, discardChanges } = useEstimator(estimate);
+  const { form, isSaved, hasUnsavedChanges, isDraftRestored, discardChanges } =
+    useEstimator(estimate);
   const exitConfirmation = useExitConfirmation(hasUnsavedChanges);
 
   return (
-    <Screen
-      title={t('estimates.title')}
-      footer={<EstimateFooter form={form} hasUnsavedChanges={hasUnsavedChanges} />}
-    >
+    <Screen title={t('estimates.title')} footer={<EstimateFooter form={form} isSaved={isSaved} />}>
       <ScrollContent>
         {estimate ? (
           <Banner

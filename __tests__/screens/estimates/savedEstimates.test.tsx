@@ -85,6 +85,18 @@ test('deletes an estimate after confirmation', async () => {
   expect(await screen.findByText('No saved estimates yet')).toBeOnTheScreen();
 });
 
+test('enables Save again after the estimate in the form is deleted', async () => {
+  await renderUnsavedEstimate();
+  await pressButton('Save');
+  await pressButton('Saved estimates, 1');
+
+  await pressButton(/^Delete the 2026 estimate/);
+  await pressButton('Delete');
+  await pressButton('Make an estimate');
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
 test('keeps an estimate whose deletion fails', async () => {
   await setNetworkState(await renderListWithEstimate(), false);
 

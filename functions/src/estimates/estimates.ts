@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getIsoDateTime } from '@/domain/clock';
 import {
   type EstimateInput,
-  estimateInputSchema,
+  hasSameInput,
   MAX_SAVED_ESTIMATE_COUNT,
   type SavedEstimate,
 } from '@/domain/estimates/estimate';
@@ -37,11 +36,6 @@ function calculateDerivedFields(
     resultCents: result.basicResultCents,
     breakdown: result.breakdown,
   };
-}
-
-function hasSameInput(estimate: SavedEstimate, input: EstimateInput): boolean {
-  // Parsing removes the fields that the server added.
-  return isDeepStrictEqual(estimateInputSchema.parse(estimate), input);
 }
 
 /** Replaces the estimate that has the same `input`, so a repeated call creates no duplicate. */

@@ -20,12 +20,12 @@ async function removeKeysAndFiles(
 }
 
 /**
- * Removes the user's queue, drafts and pending pages. An unresolved payment stays, because its
+ * Removes the user's queue, drafts and pending pages. An unconfirmed payment stays, because its
  * idempotency key is what prevents a second charge.
  */
 export async function discardUnsentData(device: UserStorage, userId: string): Promise<void> {
   const keys = await listUserKeys(device, userId);
-  const paymentPath = getUserPath(userId, 'payments');
+  const paymentPath = getUserPath(userId, 'unconfirmedPayments');
   await removeKeysAndFiles(
     device,
     userId,

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import { inMemoryPersistence } from 'firebase/auth';
+
+import { createTestDependencies } from '@/__tests__/support/testDependencies';
+import { createEmulatedFirebase } from '@/dev/emulatedFirebase';
+import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
+import { createFakeDevice } from '@/dev/fakes/fakeDevice';
+import { createTestUser } from '@/dev/seed/users';
+import { createUnconfirmedPaymentStorage } from '@/services/credit/creditService';
+import { restoreSession } from '@/services/session/session';
+import { getUserPath } from '@/services/storage/userPath';
+
+// The fake device's views import React Native, which does not load in Node.
+jest.mock('react-native', () => ({}));
+
+/** Signs in a user who has a draft, a page file and an unconfirmed payment on the device. */
+async function setUpSession() {
+  const user = await createTestUser();
+  const device = createFakeDevice(randomUUID);
+  const session = await restoreSession({
+    ...createTestDependencies(device),
+    ...createEmulatedFirebase(LOOPBACK_HOST, inMemoryPersistence, randomUUID()),
+  });
+  await session.signIn(user);
+  await device.keyValueStore.setItem(getUserPath(user.id, 'draft'), '{}');
+  await device.documentFiles.writeBytes(getUserPath(user.id, 'page.jpg'), new Uint8Array(1));
+  await createUnconfirmedPaymentStorage(device.keyValueStore, user.id).writeRecord('key-1', {});
+  return { user, device, session };
+}
+
+async function listUserKeys(device, userId) {
+  return (await device.keyValueStore.getAllKeys()).filter((key) => key.includes(userId));
+}
+
+test('keeps only the unconfirmed payment when uploads are discarded', async () => {
+  const { user, device, session } = await setUpSession();
+
+  await session.signOutAndDiscardUploads(user.id);
+
+  expect(await listUserKeys(device, user.id)).toEqual([expect.stringContaining('key-1')]);
+});
+
+test('erases every record and file of a user whose session has ended already', async () => {
+  const { user, device, session } = await setUpSession();
+  await session.signOut();
+
+  await session.signOutAndEraseUser(user.id);
+
+  expect(await listUserKeys(device, user.id)).toEqual([]);
+  expect(device.documentFiles.bytesByPath.size).toBe(0);
+});
+
+test("does not erase the records of a user whose id starts with the erased user's", async () => {
+  const { user, device, session } = await setUpSession();
+  const otherKey = getUserPath(`${user.id}2`, 'draft');
+  await device.keyValueStore.setItem(otherKey, '{}');
+
+  await session.signOutAndEraseUser(user.id);
+
+  expect(await device.keyValueStore.getAllKeys()).toContain(otherKey);
+});

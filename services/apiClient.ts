@@ -26,7 +26,7 @@ export interface ApiClient {
 interface ApiClientOptions {
   apiUrl: string;
   fetch: Fetch;
-  /** Omitted for the routes that need no user. */
+  /** Omitted for the routes that need no user. Rejects once the user has signed out. */
   getIdToken?(forceRefresh: boolean): Promise<string>;
   /** Called when the API rejects a refreshed ID token. */
   onUnauthenticated?(): void;
@@ -95,14 +95,26 @@ export function createApiClient({
     throw new AppError(code, message, { status: response.status, retryAfterSeconds });
   }
 
+  /** Rejects a transfer that outlives a sign-out, so that its file is not cached afterwards. */
+  function runTransfer<Result>(
+    transfer: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    return runWithTimeout(TRANSFER_TIMEOUT_MS, async (signal) => {
+      const result = await transfer(signal);
+      await getIdToken?.(false);
+      return result;
+    });
+  }
+
   return {
-    requestJson: (request, schema) =>
-      runWithTimeout(request.file ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS, async (signal) =>
-        parseResponse(await fetchSuccessfulResponse(request, signal), schema),
-      ),
+    requestJson<Result>(request: ApiRequest, schema: z.ZodMiniType<Result>) {
+      const fetchJson = async (signal: AbortSignal): Promise<Result> =>
+        parseResponse(await fetchSuccessfulResponse(request, signal), schema);
+      return request.file ? runTransfer(fetchJson) : runWithTimeout(REQUEST_TIMEOUT_MS, fetchJson);
+    },
 
     requestBytes: (request) =>
-      runWithTimeout(TRANSFER_TIMEOUT_MS, async (signal) => {
+      runTransfer(async (signal) => {
         const response = await fetchSuccessfulResponse(request, signal);
         return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
       }),

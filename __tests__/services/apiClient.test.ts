@@ -49,3 +49,22 @@ test('repeats a 401 once with a refreshed ID token', async () => {
 
   expect(await requestCount({ fetch, getIdToken })).toEqual({ count: 1 });
 });
+
+test.each([
+  ['a download', (client) => client.requestBytes({ path: '/pages/1' })],
+  [
+    'an upload',
+    (client) =>
+      client.requestJson({ path: '/pages', file: { bytes: new Uint8Array(1) } }, z.object({})),
+  ],
+])('rejects %s that ends after a sign-out', async (_description, startTransfer) => {
+  const getIdToken = jest.fn().mockResolvedValue('token');
+  async function fetch() {
+    getIdToken.mockRejectedValue(new Error('signed out'));
+    return Response.json({});
+  }
+
+  await expect(startTransfer(createApiClient({ apiUrl: '', fetch, getIdToken }))).rejects.toThrow(
+    'signed out',
+  );
+});

@@ -25,6 +25,11 @@ async function readChunkKeys(key: string): Promise<string[] | null> {
   return json === null ? null : (JSON.parse(json) as string[]);
 }
 
+/** An entry that the keystore cannot decrypt must stay replaceable, or no sign-in could be stored. */
+async function readObsoleteChunkKeys(key: string): Promise<string[]> {
+  return (await readChunkKeys(key).catch(() => null)) ?? [];
+}
+
 async function deleteEntries(entryKeys: string[]): Promise<void> {
   for (const entryKey of entryKeys) await ExpoSecureStore.deleteItemAsync(entryKey, OPTIONS);
 }
@@ -40,7 +45,7 @@ async function readValue(key: string): Promise<string | null> {
 
 /** Alternates between two sets of chunk keys, so an interrupted write keeps the previous value. */
 async function writeValue(key: string, value: string): Promise<void> {
-  const previousChunkKeys = (await readChunkKeys(key)) ?? [];
+  const previousChunkKeys = await readObsoleteChunkKeys(key);
   const generation = previousChunkKeys[0]?.endsWith('.a') ? 'b' : 'a';
   const chunkKeys: string[] = [];
   for (const chunk of value.match(CHUNK_PATTERN) ?? []) {
@@ -53,7 +58,7 @@ async function writeValue(key: string, value: string): Promise<void> {
 }
 
 async function removeValue(key: string): Promise<void> {
-  await deleteEntries([encodeKey(key), ...((await readChunkKeys(key)) ?? [])]);
+  await deleteEntries([encodeKey(key), ...(await readObsoleteChunkKeys(key))]);
 }
 
 const enqueueTask = createTaskQueue();

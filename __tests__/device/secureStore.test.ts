@@ -5,7 +5,7 @@ import { secureStore } from '@/device/secureStore';
 const mockEntries = new Map();
 
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockEntries.get(key) ?? null,
+  getItemAsync: jest.fn(async (key) => mockEntries.get(key) ?? null),
   deleteItemAsync: async (key) => void mockEntries.delete(key),
   setItemAsync: jest.fn(async (key, value) => {
     if (!/^[\w.-]+$/.test(key)) throw new Error(`key (${key}) is invalid`);
@@ -46,4 +46,12 @@ test('leaves no chunk after a value is shortened and removed', async () => {
   await secureStore.removeItem(FIREBASE_KEY);
 
   expect(mockEntries.size).toBe(0);
+});
+
+test('replaces an entry that the keystore cannot decrypt', async () => {
+  ExpoSecureStore.getItemAsync.mockRejectedValueOnce(new Error('DecryptException'));
+
+  await secureStore.setItem(FIREBASE_KEY, 'value');
+
+  expect(await secureStore.getItem(FIREBASE_KEY)).toBe('value');
 });

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -10,6 +9,8 @@ import { Panel } from '@/components/ui/Panel';
 import { ScrollContent } from '@/components/ui/Screen';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
+
+import { BrandHeader } from './BrandHeader';
 
 interface AuthLayoutProps {
   title: string;
@@ -38,18 +39,7 @@ export function AuthLayout({
             </View>
           )}
           <View style={styles.content}>
-            <View style={styles.brand}>
-              <Image
-                accessible={false}
-                alt=""
-                source={require('@/assets/logo.png')}
-                style={styles.logo}
-              />
-              <AppText variant="balance">{t('common.appName')}</AppText>
-              <AppText color="textSecondary" align="center">
-                {t('common.tagline')}
-              </AppText>
-            </View>
+            <BrandHeader />
             <Panel style={styles.card}>
               <AppText role="heading" variant="title">
                 {title}
@@ -70,8 +60,6 @@ const useStyles = createStylesHook((colors) =>
     screen: { flex: 1, backgroundColor: colors.background },
     back: { position: 'absolute', top: SPACING.xs, left: SPACING.xs, zIndex: 1 },
     content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
-    brand: { alignItems: 'center', gap: SPACING.xs },
-    logo: { width: 72, height: 72, marginBottom: SPACING.xs, borderRadius: RADIUS.dialog },
     card: { padding: SPACING.xl, borderRadius: RADIUS.dialog },
   }),
 );

@@ -13,11 +13,6 @@ export function normalizeEmail(text: string): string {
   return text.trim().toLowerCase();
 }
 
-/** Keeps the first character and the domain, so that only the owner recognizes the address. */
-export function maskEmail(email: string): string {
-  return email.replace(/^(.)[^@]*/u, '$1•••');
-}
-
 const emailSchema = z
   .string()
   .check(

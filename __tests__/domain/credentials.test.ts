@@ -1,8 +1,4 @@
-import { maskEmail, validatePasswordChange } from '@/domain/credentials';
-
-test('masks all of the local part but its first character', () => {
-  expect(maskEmail('maria.alvarez@example.com')).toBe('m•••@example.com');
-});
+import { validatePasswordChange } from '@/domain/credentials';
 
 test.each([
   ['7 characters', 'x'.repeat(7), 'password_too_short'],

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { useSession } from '@/contexts/SessionContext';
-import { maskEmail, validatePassword } from '@/domain/credentials';
+import { validatePassword } from '@/domain/credentials';
 import { useBiometricUnlock } from '@/hooks/auth/useBiometricUnlock';
 import { useForm } from '@/hooks/useForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -33,7 +33,7 @@ export function UnlockScreen({
   return (
     <AuthLayout
       title={t('auth.unlock.title')}
-      message={t('auth.unlock.message', { email: maskEmail(email) })}
+      message={t('auth.unlock.message')}
       footer={
         <Button
           variant="text"

@@ -90,7 +90,7 @@ test('renders no name, e-mail, balance or toast while locked', async () => {
 
   await suspendApp(app, 15);
 
-  const accountPattern = new RegExp(`Maria|123\\.45|profile|${user.email}`);
+  const accountPattern = /Maria|@example|123\.45|profile/;
   expect(screen.queryAllByText(accountPattern, { includeHiddenElements: true })).toHaveLength(0);
 });
 

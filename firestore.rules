@@ -40,7 +40,7 @@ service cloud.firestore {
     function isValidItem(item) {
       return hasExactKeys(item, [
           'kind', 'taxYear', 'date', 'amountCents', 'payee', 'charityName', 'category', 'note',
-          'pageIds', 'createdAt', 'updatedAt'
+          'hasAcknowledgment', 'transactionId', 'pageMimeType', 'pageIds', 'createdAt', 'updatedAt'
         ])
         && item.kind in ['donation', 'receipt', 'document']
         && isIntegerInRange(item.taxYear, 2000, 2100)
@@ -50,7 +50,11 @@ service cloud.firestore {
         && isOptionalText(item.charityName, 120)
         && isOptionalText(item.category, 40)
         && isOptionalText(item.note, 1000)
+        && item.hasAcknowledgment is bool
+        && isOptionalText(item.transactionId, 256)
         && item.pageIds is list
+        && (item.pageMimeType == 'image/jpeg'
+          || (item.pageMimeType == 'application/pdf' && item.pageIds.size() == 1))
         && item.pageIds.join(',').matches('[0-9a-f]{32}(,[0-9a-f]{32}){0,4}')
         && isIsoDateTime(item.createdAt)
         && isIsoDateTime(item.updatedAt)
@@ -63,7 +67,9 @@ service cloud.firestore {
 
       match /items/{itemId} {
         allow read: if isOwner(userId);
-        allow create, update: if isOwner(userId) && isValidItem(request.resource.data);
+        allow create, update: if isOwner(userId)
+          && isValidItem(request.resource.data)
+          && !exists(/databases/$(database)/documents/users/$(userId)/itemTombstones/$(itemId));
       }
     }
   }

@@ -2,8 +2,9 @@ import sharp from 'sharp';
 
 import { expectApiError, startTestApi } from '@/__tests__/support/testApi';
 import { createTestJpeg } from '@/__tests__/support/testJpeg';
+import { createTestPdfBytes } from '@/__tests__/support/testPdfBytes';
 import { createTestUser } from '@/dev/seed/users';
-import { MAX_PAGE_BYTES } from '@/domain/items/page';
+import { MAX_PAGE_BYTES, STORAGE_QUOTA_BYTES } from '@/domain/items/page';
 
 async function setUpClient() {
   const [api, user] = await Promise.all([startTestApi(), createTestUser()]);
@@ -71,4 +72,56 @@ test.each([
   const { client } = await setUpClient();
 
   expectApiError(await postPage(client, bytes), 415, 'page_type_invalid');
+});
+
+test('serves a PDF with its type', async () => {
+  const { client } = await setUpClient();
+
+  const { pageId } = (
+    await client.post('/pages?itemId=item-1', createTestPdfBytes(), 'application/pdf')
+  ).body;
+
+  expect((await client.get(`/pages/${pageId}`)).headers.get('Content-Type')).toBe(
+    'application/pdf',
+  );
+});
+
+test.each([
+  [415, 'page_type_invalid', 'a JPEG', createTestJpeg()],
+  [413, 'page_too_large', 'a PDF one byte over 3 MB', createTestPdfBytes(MAX_PAGE_BYTES + 1)],
+])('returns %i %s for %s sent as a PDF', async (status, code, _description, bytes) => {
+  const { client } = await setUpClient();
+
+  expectApiError(await client.post('/pages?itemId=item-1', bytes, 'application/pdf'), status, code);
+});
+
+async function setUpNearlyFullAccount(freeByteCount) {
+  const { api, user, client } = await setUpClient();
+  const record = { itemId: 'item-0', byteCount: STORAGE_QUOTA_BYTES - freeByteCount };
+  await api.dependencies.firestore.doc(`users/${user.id}/pages/${'0'.repeat(32)}`).set(record);
+  return client;
+}
+
+test('returns 413 and stores nothing for a page one byte over the quota', async () => {
+  const client = await setUpNearlyFullAccount(createTestJpeg().length - 1);
+
+  expectApiError(await postPage(client, createTestJpeg()), 413, 'storage_quota_exceeded');
+  expect((await client.get('/pages?itemId=item-1')).body).toEqual({ pageIds: [] });
+});
+
+test('accepts a repeated upload of the page that filled the quota', async () => {
+  const client = await setUpNearlyFullAccount(createTestJpeg().length);
+  await postPage(client, createTestJpeg());
+
+  expect((await postPage(client, createTestJpeg())).status).toBe(201);
+});
+
+test('accepts only one of two concurrent pages when the quota has room for one', async () => {
+  const client = await setUpNearlyFullAccount(createTestJpeg('a').length);
+
+  const responses = await Promise.all(
+    ['a', 'b'].map((suffix) => postPage(client, createTestJpeg(suffix))),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 413]);
 });

@@ -3,8 +3,9 @@ import {
   expectDenied,
   writeServerDocument,
 } from '@/__tests__/support/rulesEnvironment';
+import { expectServerOnly } from '@/__tests__/support/serverOnlyRules';
 import { buildItemFields } from '@/dev/seed/items';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/items/item';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TRANSACTION_ID_LENGTH } from '@/domain/items/item';
 import { MAX_PAGE_COUNT } from '@/domain/items/page';
 import { MAX_AMOUNT_CENTS } from '@/domain/money';
 
@@ -15,7 +16,9 @@ const itemAtLimits = {
     amountCents: MAX_AMOUNT_CENTS,
     charityName: 'á'.repeat(MAX_NAME_LENGTH),
     note: 'x'.repeat(MAX_NOTE_LENGTH),
+    transactionId: 'x'.repeat(MAX_TRANSACTION_ID_LENGTH),
   }),
+  pageMimeType: 'image/jpeg',
   pageIds: Array(MAX_PAGE_COUNT).fill(pageId),
   createdAt: '2027-01-07T10:00:00.000Z',
   updatedAt: '2027-01-07T10:00:00.000Z',
@@ -53,6 +56,11 @@ test.each([
   ['an oversized name', { charityName: 'x'.repeat(MAX_NAME_LENGTH + 1) }],
   ['an oversized note', { note: 'x'.repeat(MAX_NOTE_LENGTH + 1) }],
   ['a malformed date', { date: '01/07/2027' }],
+  ['a numeric transaction id', { transactionId: 7 }],
+  ['an oversized transaction id', { transactionId: 'x'.repeat(MAX_TRANSACTION_ID_LENGTH + 1) }],
+  ['a non-boolean acknowledgment', { hasAcknowledgment: 'yes' }],
+  ['an unknown page type', { pageMimeType: 'text/html' }],
+  ['two PDFs', { pageMimeType: 'application/pdf', pageIds: [pageId, pageId] }],
   ['no page', { pageIds: [] }],
   ['six pages', { pageIds: Array(MAX_PAGE_COUNT + 1).fill(pageId) }],
   ['a malformed page id', { pageIds: ['../page'] }],
@@ -69,3 +77,28 @@ test('the owner cannot delete an item directly', async () => {
 
   await expectDenied(owner.doc(`users/${userId}/items/item-1`).delete());
 });
+
+test('the owner writes an item with one PDF and no transaction', async () => {
+  const { owner, userId } = createRulesClients();
+  const reference = owner.doc(`users/${userId}/items/item-1`);
+  const item = {
+    ...itemAtLimits,
+    pageMimeType: 'application/pdf',
+    pageIds: [pageId],
+    transactionId: null,
+  };
+
+  await reference.set(item);
+
+  expect((await reference.get()).data()).toEqual(item);
+});
+
+test('the owner cannot write an item that has a tombstone', async () => {
+  const { owner, userId } = createRulesClients();
+  await writeServerDocument(`users/${userId}/itemTombstones/item-1`, {});
+
+  await expectDenied(owner.doc(`users/${userId}/items/item-1`).set(itemAtLimits));
+});
+
+test('no client can read or write a tombstone', () =>
+  expectServerOnly('users/{userId}/itemTombstones/item-1'));

@@ -1,32 +1,78 @@
-import { type CalendarDate, getYear } from '@/domain/calendarDate';
+import { type CalendarDate, calendarDateSchema } from '@/domain/calendarDate';
 import { parseAmountCents, validateAmountText } from '@/domain/money';
 import { type FieldErrors, trimToNull, validateOptionalText } from '@/domain/validation';
+import { z } from '@/domain/zod';
 
-import { getDefaultCategory, type ItemCategory } from './categories';
-import { type ItemFields, type ItemKind, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './item';
-import { validatePageCount } from './page';
+import { CATEGORIES_BY_KIND, getDefaultCategory, getKnownCategory } from './categories';
+import {
+  formatItemAmount,
+  ITEM_KINDS,
+  type ItemContent,
+  type ItemFields,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from './item';
+import { JPEG_MIME_TYPE, pageMimeTypeSchema, pageReferenceSchema, validatePageCount } from './page';
+import { getDefaultTaxYear } from './taxYear';
 
-export interface ItemFormValues {
-  kind: ItemKind;
-  date: CalendarDate;
-  amount: string;
-  payee: string;
-  charityName: string;
-  category: ItemCategory | null;
-  note: string;
-  pageFileNames: string[];
+export const itemFormValuesSchema = z.object({
+  kind: z.enum(ITEM_KINDS),
+  date: calendarDateSchema,
+  /** Null while the tax year follows the date and the category. */
+  selectedTaxYear: z.nullable(z.int()),
+  amount: z.string(),
+  payee: z.string(),
+  charityName: z.string(),
+  category: z.nullable(z.enum(Object.values(CATEGORIES_BY_KIND).flat())),
+  note: z.string(),
+  hasAcknowledgment: z.boolean(),
+  transactionId: z.nullable(z.string()),
+  pages: z.array(pageReferenceSchema),
+  pageMimeType: pageMimeTypeSchema,
+});
+export type ItemFormValues = z.infer<typeof itemFormValuesSchema>;
+
+/** The initial values of a new item. The sign of `amountCents` is ignored. */
+export type ItemPrefill = Partial<
+  Pick<ItemFields, 'kind' | 'payee' | 'date' | 'amountCents' | 'transactionId'>
+>;
+
+export function createItemFormValues(
+  today: CalendarDate,
+  prefill: ItemPrefill = {},
+): ItemFormValues {
+  const { kind = 'donation', date = today, amountCents = null, transactionId = null } = prefill;
+  return {
+    kind,
+    date,
+    selectedTaxYear: null,
+    amount: formatItemAmount(amountCents && Math.abs(amountCents)),
+    // Both names are set, so that the prefilled name survives a change of kind.
+    payee: prefill.payee ?? '',
+    charityName: prefill.payee ?? '',
+    category: getDefaultCategory(kind),
+    note: '',
+    hasAcknowledgment: false,
+    transactionId,
+    pages: [],
+    pageMimeType: JPEG_MIME_TYPE,
+  };
 }
 
-export function createEmptyItemForm(today: CalendarDate): ItemFormValues {
+export function toItemFormValues(item: ItemContent): ItemFormValues {
   return {
-    kind: 'donation',
-    date: today,
-    amount: '',
-    payee: '',
-    charityName: '',
-    category: getDefaultCategory('donation'),
-    note: '',
-    pageFileNames: [],
+    kind: item.kind,
+    date: item.date,
+    selectedTaxYear: item.taxYear === getDefaultTaxYear(item) ? null : item.taxYear,
+    amount: formatItemAmount(item.amountCents),
+    payee: item.payee ?? '',
+    charityName: item.charityName ?? '',
+    category: getKnownCategory(item),
+    note: item.note ?? '',
+    hasAcknowledgment: item.hasAcknowledgment,
+    transactionId: item.transactionId,
+    pages: item.pages,
+    pageMimeType: item.pageMimeType,
   };
 }
 
@@ -43,7 +89,7 @@ function validateCharityName(text: string): string | undefined {
 export function validateItemForm(values: ItemFormValues): FieldErrors<ItemFormValues> {
   const isDonation = values.kind === 'donation';
   return {
-    pageFileNames: validatePageCount(values.pageFileNames.length),
+    pages: validatePageCount(values.pages.length),
     amount: isDonation ? validateDonationAmount(values.amount) : validateAmountText(values.amount),
     charityName: isDonation ? validateCharityName(values.charityName) : undefined,
     payee: isDonation ? undefined : validateOptionalText(values.payee, MAX_NAME_LENGTH),
@@ -51,17 +97,21 @@ export function validateItemForm(values: ItemFormValues): FieldErrors<ItemFormVa
   };
 }
 
-/** Converts `values` that passed `validateItemForm`. */
-export function toItemFields(values: ItemFormValues): ItemFields {
+/** The result is a valid item only if `values` passed `validateItemForm`. */
+export function toItemContent(values: ItemFormValues): ItemContent {
   const isDonation = values.kind === 'donation';
   return {
     kind: values.kind,
-    taxYear: getYear(values.date),
+    taxYear: values.selectedTaxYear ?? getDefaultTaxYear(values),
     date: values.date,
     amountCents: parseAmountCents(values.amount),
     payee: isDonation ? null : trimToNull(values.payee),
     charityName: isDonation ? trimToNull(values.charityName) : null,
     category: values.category,
     note: trimToNull(values.note),
+    hasAcknowledgment: isDonation && values.hasAcknowledgment,
+    transactionId: values.transactionId,
+    pages: values.pages,
+    pageMimeType: values.pageMimeType,
   };
 }

@@ -18,7 +18,7 @@ export function calculateTotalsByKind(items: readonly CapturedItem[]): TotalsByK
   };
 }
 
-function compareNewestFirst(first: CapturedItem, second: CapturedItem): number {
+export function compareNewestFirst(first: CapturedItem, second: CapturedItem): number {
   if (first.taxYear !== second.taxYear) return second.taxYear - first.taxYear;
   if (first.date !== second.date) return first.date < second.date ? 1 : -1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? 1 : -1;

@@ -1,6 +1,13 @@
 import { imageSize } from 'image-size';
 
-import { type ImageSize, MAX_PAGE_BYTES, MAX_PAGE_SIDE_PX } from '@/domain/items/page';
+import {
+  hasPdfHeader,
+  type ImageSize,
+  JPEG_MIME_TYPE,
+  MAX_PAGE_BYTES,
+  MAX_PAGE_SIDE_PX,
+  PDF_MIME_TYPE,
+} from '@/domain/items/page';
 import { HttpError } from '@/functions/src/http/httpError';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -15,8 +22,8 @@ function readJpegSize(bytes: Buffer): ImageSize | null {
   }
 }
 
-/** Checks `bytes` against `mimeType` and the page limits, and returns the image's size. */
-export function inspectPageContent(bytes: Buffer, mimeType: string): ImageSize {
+/** Checks `bytes` against `mimeType` and the page limits. Returns the size, or null for a PDF. */
+export function inspectPageContent(bytes: Buffer, mimeType: string): ImageSize | null {
   if (bytes.length > MAX_PAGE_BYTES) {
     throw new HttpError(
       413,
@@ -24,7 +31,8 @@ export function inspectPageContent(bytes: Buffer, mimeType: string): ImageSize {
       `byteCount (${bytes.length}) exceeds ${MAX_PAGE_BYTES}`,
     );
   }
-  const size = mimeType === 'image/jpeg' ? readJpegSize(bytes) : null;
+  if (mimeType === PDF_MIME_TYPE && hasPdfHeader(bytes)) return null;
+  const size = mimeType === JPEG_MIME_TYPE ? readJpegSize(bytes) : null;
   if (!size) {
     throw new HttpError(
       415,

@@ -1,8 +1,9 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { AggregateField, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
 
-import type { ImageSize } from '@/domain/items/page';
+import { type ImageSize, STORAGE_QUOTA_BYTES } from '@/domain/items/page';
 import type { ServerDependencies } from '@/functions/src/dependencies';
-import { createNotFoundError } from '@/functions/src/http/httpError';
+import { createNotFoundError, HttpError } from '@/functions/src/http/httpError';
+import { isItemDeleted } from '@/functions/src/items/tombstones';
 import { computeSha256 } from '@/functions/src/storage/hash';
 
 import { inspectPageContent } from './pageContent';
@@ -12,13 +13,13 @@ interface PageContent {
   mimeType: string;
 }
 
-interface PageRecord extends ImageSize {
+interface PageRecord extends Partial<ImageSize> {
   itemId: string;
   mimeType: string;
   byteCount: number;
 }
 
-function getPages(firestore: Firestore, userId: string): CollectionReference<PageRecord> {
+export function getPages(firestore: Firestore, userId: string): CollectionReference<PageRecord> {
   return firestore.collection(`users/${userId}/pages`) as CollectionReference<PageRecord>;
 }
 
@@ -26,9 +27,32 @@ function getBlobId(userId: string, pageId: string): string {
   return `page-${userId}-${pageId}`;
 }
 
+/** Writes `record` if it fits in the user's quota. A page that is already stored always fits. */
+function reserveStorage(
+  pages: CollectionReference<PageRecord>,
+  pageId: string,
+  record: PageRecord,
+): Promise<void> {
+  return pages.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(pages.doc(pageId))).exists) return;
+    const usage = await transaction.get(
+      pages.aggregate({ usedBytes: AggregateField.sum('byteCount') }),
+    );
+    const totalBytes = usage.data().usedBytes + record.byteCount;
+    if (totalBytes > STORAGE_QUOTA_BYTES) {
+      throw new HttpError(
+        413,
+        'storage_quota_exceeded',
+        `totalBytes (${totalBytes}) exceeds ${STORAGE_QUOTA_BYTES}`,
+      );
+    }
+    transaction.create(pages.doc(pageId), record);
+  });
+}
+
 /** Returns the page id, a hash of `itemId` and the bytes, so a repeated call stores nothing new. */
 export async function storePage(
-  { firestore, blobStore }: ServerDependencies,
+  dependencies: ServerDependencies,
   userId: string,
   itemId: string,
   { bytes, mimeType }: PageContent,
@@ -36,11 +60,24 @@ export async function storePage(
   const size = inspectPageContent(bytes, mimeType);
   const pageId = computeSha256(itemId, bytes).slice(0, 32);
   // The record precedes the blob, so that deletion finds the chunks of an interrupted upload.
-  await getPages(firestore, userId)
-    .doc(pageId)
-    .set({ itemId, mimeType, byteCount: bytes.length, ...size });
-  await blobStore.put(getBlobId(userId, pageId), bytes);
+  const record = { itemId, mimeType, byteCount: bytes.length, ...size };
+  await reserveStorage(getPages(dependencies.firestore, userId), pageId, record);
+  await dependencies.blobStore.put(getBlobId(userId, pageId), bytes);
+  // The check follows the writes: a concurrent deletion either finds the page or is found here.
+  if (await isItemDeleted(dependencies, userId, itemId)) {
+    await deletePage(dependencies, userId, pageId);
+    throw new HttpError(410, 'item_deleted', `itemId (${itemId}) was deleted`);
+  }
   return pageId;
+}
+
+export async function listPageIds(
+  { firestore }: ServerDependencies,
+  userId: string,
+  itemId: string,
+): Promise<string[]> {
+  const { docs } = await getPages(firestore, userId).where('itemId', '==', itemId).select().get();
+  return docs.map(({ id }) => id);
 }
 
 export async function readPage(

@@ -6,17 +6,22 @@ import { getBinaryBody } from '@/functions/src/http/binaryBody';
 import { parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
-import { deletePage, readPage, storePage } from './pages';
+import { deletePage, listPageIds, readPage, storePage } from './pages';
 
-const uploadQuerySchema = z.object({ itemId: idSchema });
+const itemQuerySchema = z.object({ itemId: idSchema });
 const pageParamsSchema = z.object({ pageId: pageIdSchema });
 
 export const registerPageRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
   userRouter.post('/pages', async (request, response) => {
-    const { itemId } = parseRequest(uploadQuerySchema, request.query);
+    const { itemId } = parseRequest(itemQuerySchema, request.query);
     const content = { bytes: getBinaryBody(request), mimeType: request.get('Content-Type') ?? '' };
     const pageId = await storePage(dependencies, getUserId(response), itemId, content);
     response.status(201).json({ pageId });
+  });
+
+  userRouter.get('/pages', async (request, response) => {
+    const { itemId } = parseRequest(itemQuerySchema, request.query);
+    response.json({ pageIds: await listPageIds(dependencies, getUserId(response), itemId) });
   });
 
   userRouter.get('/pages/:pageId', async (request, response) => {

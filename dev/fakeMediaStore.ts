@@ -10,6 +10,10 @@ export interface FakeMediaStore extends MediaStore {
   behavior: { isFailing: boolean; isOffline: boolean; delayMs: number };
 }
 
+function computeShortHash(input: string | Uint8Array): string {
+  return bytesToHex(sha256(input)).slice(0, 16);
+}
+
 /** Keeps pages in the document directory. Set `behavior` to make it fail, delay or go offline. */
 export function createFakeMediaStore({
   device: { documentFiles },
@@ -19,7 +23,8 @@ export function createFakeMediaStore({
   userId: string;
 }): FakeMediaStore {
   const behavior = { isFailing: false, isOffline: false, delayMs: 0 };
-  const getPath = (pageId: string): string => getUserPath(userId, 'fake-media', pageId);
+  const directoryPath = getUserPath(userId, 'fake-media');
+  const getPath = (pageId: string): string => `${directoryPath}/${pageId}`;
 
   async function simulateRequest(): Promise<void> {
     if (behavior.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, behavior.delayMs));
@@ -28,24 +33,33 @@ export function createFakeMediaStore({
       throw new AppError('internal', 'behavior.isFailing is set', { status: 500 });
   }
 
+  async function findPagePath(pageId: string): Promise<string> {
+    await simulateRequest();
+    if (!(await documentFiles.hasFile(getPath(pageId)))) {
+      throw new AppError('not_found', `pageId (${pageId}) was not found`, { status: 404 });
+    }
+    return getPath(pageId);
+  }
+
   return {
     behavior,
     async put(itemId, bytes) {
       await simulateRequest();
-      const pageId = bytesToHex(sha256.create().update(itemId).update(bytes).digest()).slice(0, 32);
+      const pageId = computeShortHash(itemId) + computeShortHash(bytes);
       await documentFiles.writeBytes(getPath(pageId), bytes);
       return pageId;
     },
-    async get(pageId) {
+    get: async (pageId) => documentFiles.getUri(await findPagePath(pageId)),
+    readBytes: async (pageId) => documentFiles.readBytes(await findPagePath(pageId)),
+    async listPageIds(itemId) {
       await simulateRequest();
-      if (!(await documentFiles.hasFile(getPath(pageId)))) {
-        throw new AppError('not_found', `pageId (${pageId}) was not found`, { status: 404 });
-      }
-      return documentFiles.getUri(getPath(pageId));
+      const pageIds = await documentFiles.listFileNames(directoryPath);
+      return pageIds.filter((pageId) => pageId.startsWith(computeShortHash(itemId)));
     },
     async delete(pageId) {
       await simulateRequest();
       await documentFiles.deleteFile(getPath(pageId));
     },
+    deleteLocalFiles: () => documentFiles.deleteDirectory(directoryPath),
   };
 }

@@ -2,10 +2,12 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 
 import { getResizeConstraint, MAX_PAGE_BYTES } from '@/domain/items/page';
 
+import { deleteTemporaryFile } from './fileStore';
+
 const JPEG_QUALITIES = [0.7, 0.5, 0.3];
 
 export interface PageEncoder {
-  /** Returns an upright JPEG within the page limits, without EXIF or GPS data. */
+  /** Returns an upright JPEG within the page limits, without EXIF data. Deletes the source file. */
   encodePage(imageUri: string): Promise<Uint8Array>;
 }
 
@@ -37,6 +39,7 @@ export function createPageEncoder(consumeFile: (uri: string) => Promise<Uint8Arr
         throw new Error(`The JPEG exceeds MAX_PAGE_BYTES (${MAX_PAGE_BYTES}) at every quality`);
       } finally {
         image.release();
+        deleteTemporaryFile(imageUri);
       }
     },
   };

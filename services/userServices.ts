@@ -5,12 +5,8 @@ import { SECOND_MS } from '@/domain/clock';
 
 import { type ApiClient, createApiClient } from './apiClient';
 import type { AppDependencies } from './dependencies';
-import { createItemRepository, type ItemRepository } from './items/itemRepository';
-import { cacheStoredItem } from './items/itemsCache';
-import type { MediaStore } from './items/mediaStore';
-import { createPageFiles, type PageFiles } from './items/pageFiles';
-import { loadUploadQueue, type UploadQueue } from './items/uploadQueue';
-import { startUploadWorker } from './items/uploadWorker';
+import { createItemRepository } from './items/itemRepository';
+import { type ItemServices, startItemServices } from './items/itemServices';
 import { getIdToken } from './session/authService';
 import { createQueryStorage, startQueryPersistence } from './storage/queryPersistence';
 import { getUserPath } from './storage/userPath';
@@ -21,14 +17,10 @@ export interface SessionUser {
 }
 
 /** The services of one signed-in user. Two users share none of them. */
-export interface UserServices {
+export interface UserServices extends ItemServices {
   user: SessionUser;
   apiClient: ApiClient;
   queryClient: QueryClient;
-  itemRepository: ItemRepository;
-  mediaStore: MediaStore;
-  pageFiles: PageFiles;
-  uploadQueue: UploadQueue;
   /** Stops the uploads and the cache writes. */
   stop(): Promise<void>;
 }
@@ -58,39 +50,30 @@ export async function startUserServices(
     onUnauthenticated,
   });
   const queryClient = createQueryClient();
-  const itemRepository = createItemRepository(firestore, user.id);
-  const mediaStore = dependencies.createMediaStore({ apiClient, device, userId: user.id });
-  const pageFiles = createPageFiles(device, user.id);
-
-  const [uploadQueue, stopQueryPersistence] = await Promise.all([
-    loadUploadQueue(dependencies, user.id),
-    startQueryPersistence(queryClient, createQueryStorage(device.keyValueStore, user.id)),
-  ]);
-  const stopUploadWorker = startUploadWorker({
-    device,
-    uploadQueue,
-    mediaStore,
-    itemRepository,
-    pageFiles,
-    onItemStored: (item) => cacheStoredItem(queryClient, item),
+  const stopQueryPersistence = await startQueryPersistence(
+    queryClient,
+    createQueryStorage(device.keyValueStore, user.id),
+  );
+  const itemServices = await startItemServices(dependencies, {
+    userId: user.id,
+    apiClient,
+    queryClient,
+    itemRepository: createItemRepository(firestore, apiClient, user.id),
   });
 
   return {
+    ...itemServices,
     user,
     apiClient,
     queryClient,
-    itemRepository,
-    mediaStore,
-    pageFiles,
-    uploadQueue,
     async stop() {
-      stopUploadWorker();
+      await itemServices.stop();
       await stopQueryPersistence();
     },
   };
 }
 
-/** Removes what can be downloaded again. The upload queue and its pages stay. */
+/** Removes what can be downloaded again. The upload queue, the drafts and their pages stay. */
 export async function clearUserCaches(device: DeviceAdapters, userId: string): Promise<void> {
   await createQueryStorage(device.keyValueStore, userId).removeAllRecords();
   await device.cacheFiles.deleteDirectory(getUserPath(userId));

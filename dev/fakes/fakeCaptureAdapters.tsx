@@ -4,16 +4,19 @@ import { TextInput } from 'react-native';
 import type { DeviceAdapters } from '@/device/adapters';
 import type { Camera, CameraPreviewProps } from '@/device/camera';
 import type { DatePickerProps } from '@/device/DatePicker';
+import type { DocumentPicker } from '@/device/documentPicker';
 import type { Gallery } from '@/device/gallery';
 
 export interface FakeCaptureAdapters extends Pick<
   DeviceAdapters,
-  'documentPicker' | 'printer' | 'pageEncoder' | 'CameraPreview' | 'DatePicker'
+  'printer' | 'pageEncoder' | 'CameraPreview' | 'DatePicker'
 > {
   /** Each shutter press takes the first of `photos`. */
   camera: Camera & { isPermissionGranted: boolean; photos: Uint8Array[] };
   /** `pickImages` selects and removes all of `images`. */
-  gallery: Gallery & { images: Uint8Array[] };
+  gallery: Gallery & { images: Uint8Array[]; pendingImages: Uint8Array[] };
+  /** `pickPdf` selects `file`, or is cancelled if it is null. */
+  documentPicker: DocumentPicker & { file: Uint8Array | null };
 }
 
 function FakeDatePicker({ value, onSelect }: DatePickerProps): ReactElement {
@@ -45,9 +48,18 @@ export function createFakeCaptureAdapters(): FakeCaptureAdapters {
     },
     gallery: {
       images: [],
+      pendingImages: [],
+      takePendingImages: async () => adapters.gallery.pendingImages.splice(0).map(createImageUri),
       pickImages: async () => adapters.gallery.images.splice(0).map(createImageUri),
     },
-    documentPicker: { pickPdf: async () => null },
+    documentPicker: {
+      file: null,
+      async pickPdf(maxByteCount) {
+        const bytes = adapters.documentPicker.file;
+        if (!bytes) return { status: 'cancelled' };
+        return bytes.length > maxByteCount ? { status: 'too_large' } : { status: 'picked', bytes };
+      },
+    },
     printer: { renderPdf: async (html) => new TextEncoder().encode(html) },
     pageEncoder: {
       async encodePage(imageUri) {

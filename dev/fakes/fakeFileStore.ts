@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils';
+
 import type { FileStore } from '@/device/fileStore';
 
 export interface FakeFileStore extends FileStore {
@@ -24,6 +26,13 @@ export function createFakeFileStore(
       bytesByPath.set(path, bytes);
       urisByPath.set(path, createUri?.(bytes));
     },
+    async appendBytes(path, bytes) {
+      bytesByPath.set(path, concatBytes(bytesByPath.get(path) ?? new Uint8Array(), bytes));
+    },
+    listFileNames: async (directoryPath) =>
+      [...bytesByPath.keys()]
+        .filter((path) => path.startsWith(`${directoryPath}/`))
+        .map((path) => path.slice(directoryPath.length + 1)),
     deleteFile: async (path) => void bytesByPath.delete(path),
     async deleteDirectory(directoryPath) {
       for (const path of bytesByPath.keys()) {

@@ -23,6 +23,8 @@ function listSampleItems(): SampleItem[] {
     [`${year - 1}-12-31`, 'document', 'w2', 'Harbor Foods', null],
     [`${year - 1}-12-14`, 'donation', 'money', 'Cáritas del Valle', 300_00],
     [`${year - 1}-10-03`, 'donation', 'goods', 'Second Wind Thrift', 140_00],
+    [`${year - 1}-09-12`, 'donation', 'goods', 'Second Wind Thrift', 220_00],
+    [`${year - 1}-08-30`, 'donation', 'goods', 'Open Door Shelter', 165_00],
     [`${year - 1}-08-21`, 'receipt', 'child_care', 'Little Acorns Day Care', 420_00],
     [`${year - 1}-06-09`, 'receipt', 'medical', 'Northgate Dental', 185_00],
     [`${year - 1}-04-27`, 'donation', 'money', 'Eastside Food Pantry', 50_00],

@@ -1,15 +1,71 @@
-import { collection, doc, type Firestore, getDocs, setDoc } from 'firebase/firestore/lite';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocs,
+  runTransaction,
+  type Transaction,
+} from 'firebase/firestore/lite';
 
-import { type StoredItem, storedItemSchema } from '@/domain/items/item';
+import {
+  deleteItemsResponseSchema,
+  itemFieldsSchema,
+  type ItemMetadata,
+  itemStatusResponseSchema,
+  type StoredItem,
+  storedItemSchema,
+} from '@/domain/items/item';
+import type { ApiClient } from '@/services/apiClient';
+import { AppError, hasErrorCode } from '@/services/appError';
 import { callFirebase } from '@/services/firebase';
 
+/** Every write is idempotent. A write to a deleted item rejects with the code `item_deleted`. */
 export interface ItemRepository {
   listItems(): Promise<StoredItem[]>;
   storeItem(item: StoredItem): Promise<void>;
+  /** Leaves the stored item's pages as they are. */
+  updateItemFields(item: ItemMetadata): Promise<void>;
+  deleteItem(itemId: string): Promise<void>;
+  deleteAllItems(): Promise<void>;
 }
 
-export function createItemRepository(firestore: Firestore, userId: string): ItemRepository {
+export function createItemRepository(
+  firestore: Firestore,
+  apiClient: ApiClient,
+  userId: string,
+): ItemRepository {
   const items = collection(firestore, 'users', userId, 'items');
+
+  async function isItemDeleted(itemId: string): Promise<boolean> {
+    const request = { path: `/items/${itemId}/status` };
+    return (await apiClient.requestJson(request, itemStatusResponseSchema)).isDeleted;
+  }
+
+  /**
+   * Firestore Lite cannot abort a request. The transaction's precondition keeps a write that timed
+   * out from arriving later and overwriting a newer one.
+   */
+  async function writeItem(itemId: string, data: Partial<StoredItem>): Promise<void> {
+    const reference = doc(items, itemId);
+    let hasFailed = false;
+
+    async function mergeData(transaction: Transaction): Promise<void> {
+      await transaction.get(reference);
+      if (!hasFailed) transaction.set(reference, data, { merge: true });
+    }
+
+    try {
+      await callFirebase(() => runTransaction(firestore, mergeData, { maxAttempts: 1 }));
+    } catch (error) {
+      hasFailed = true;
+      // The rules give no reason. The API distinguishes a tombstone from a revoked session.
+      if (hasErrorCode(error, 'permission-denied') && (await isItemDeleted(itemId))) {
+        throw new AppError('item_deleted', `itemId (${itemId}) was deleted`);
+      }
+      throw error;
+    }
+  }
+
   return {
     async listItems() {
       const { docs } = await callFirebase(() => getDocs(items));
@@ -17,6 +73,18 @@ export function createItemRepository(firestore: Firestore, userId: string): Item
         storedItemSchema.parse({ ...snapshot.data(), id: snapshot.id }),
       );
     },
-    storeItem: ({ id, ...data }) => callFirebase(() => setDoc(doc(items, id), data)),
+
+    storeItem: ({ id, ...data }) => writeItem(id, data),
+    updateItemFields: (item) =>
+      writeItem(item.id, { ...itemFieldsSchema.parse(item), updatedAt: item.updatedAt }),
+    deleteItem: (itemId) => apiClient.sendRequest({ method: 'DELETE', path: `/items/${itemId}` }),
+
+    async deleteAllItems() {
+      const request = { method: 'DELETE', path: '/captured-data' } as const;
+      let batch: { deletedCount: number };
+      do {
+        batch = await apiClient.requestJson(request, deleteItemsResponseSchema);
+      } while (batch.deletedCount > 0);
+    },
   };
 }

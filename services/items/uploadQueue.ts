@@ -1,102 +1,117 @@
-import type { DeviceAdapters } from '@/device/adapters';
+import type { KeyValueStore } from '@/device/keyValueStore';
 import { type Clock, getIsoDateTime } from '@/domain/clock';
-import {
-  type CapturedItem,
-  type ItemFields,
-  type StoredItem,
-  storedItemSchema,
-} from '@/domain/items/item';
-import { z } from '@/domain/zod';
+import { type CapturedItem, type ItemContent, itemMetadataSchema } from '@/domain/items/item';
+import type { PageReference } from '@/domain/items/page';
+import { AppError } from '@/services/appError';
 import { createRecordStorage } from '@/services/storage/recordStorage';
 import { getUserPath } from '@/services/storage/userPath';
-import { createStore, type ReadonlyStore } from '@/utils/store';
 
-export const MAX_RETRY_COUNT = 3;
+import { type ItemWrite, type QueueEntry, queueEntrySchema } from './queueEntry';
+import { loadRecordStore, type RecordStore } from './recordStore';
 
-const queueEntrySchema = z.object({
-  /** `item.pageIds` holds the ids of the leading `pageFileNames` that are uploaded. */
-  item: storedItemSchema,
-  pageFileNames: z.array(z.string()),
-  failureCount: z.int(),
-});
-export type QueueEntry = z.infer<typeof queueEntrySchema>;
-
-/** The durable list of items to upload. Each method resolves after its write to the device. */
-export interface UploadQueue extends ReadonlyStore<readonly QueueEntry[]> {
-  enqueueItem(fields: ItemFields, pageFileNames: string[]): Promise<void>;
+/** The durable list of unsent changes. Each method resolves after its write to the device. */
+export interface UploadQueue extends Omit<RecordStore<QueueEntry>, 'updateRecord'> {
+  findEntry(itemId: string): QueueEntry | undefined;
+  createItem(itemId: string, content: ItemContent): Promise<void>;
+  /** `item` is the version on which the user based `content`. */
+  editItem(item: CapturedItem, content: ItemContent): Promise<void>;
+  deleteItem(itemId: string): Promise<void>;
   retryItem(itemId: string): Promise<void>;
-  writeEntry(entry: QueueEntry): Promise<void>;
-  removeEntry(itemId: string): Promise<void>;
+  recordUploadedPage(itemId: string, fileName: string, pageId: string): Promise<void>;
+  /** Does nothing if a newer change has superseded `sentEntry`. */
+  recordFailure(sentEntry: QueueEntry, errorCode: string): Promise<void>;
+  /** Does nothing if a newer change has superseded `sentEntry`. */
+  removeEntry(sentEntry: QueueEntry): Promise<void>;
 }
 
-export function hasFailed(entry: QueueEntry): boolean {
-  return entry.failureCount > MAX_RETRY_COUNT;
+export function getQueuePath(userId: string): string {
+  return getUserPath(userId, 'queue');
 }
 
-/** Returns the items as the user sees them: the server's, overlaid with the queued ones. */
-export function mergeQueuedItems(
-  storedItems: readonly StoredItem[],
-  entries: readonly QueueEntry[],
-): CapturedItem[] {
-  const itemsById = new Map<string, CapturedItem>();
-  for (const item of storedItems) itemsById.set(item.id, { ...item, state: 'saved' });
-  for (const entry of entries) {
-    itemsById.set(entry.item.id, {
-      ...entry.item,
-      state: hasFailed(entry) ? 'failed' : 'pending_upload',
-    });
-  }
-  return [...itemsById.values()];
+function areSameServerPages(pages: PageReference[], previousPages: PageReference[]): boolean {
+  return (
+    pages.length === previousPages.length &&
+    pages.every(
+      ({ location, id }, index) => location === 'server' && id === previousPages[index]?.id,
+    )
+  );
 }
 
 export async function loadUploadQueue(
-  {
-    device,
-    clock,
-  }: { device: Pick<DeviceAdapters, 'keyValueStore' | 'generateUuid'>; clock: Clock },
+  keyValueStore: KeyValueStore,
+  clock: Clock,
   userId: string,
 ): Promise<UploadQueue> {
-  const storage = createRecordStorage(
-    device.keyValueStore,
-    getUserPath(userId, 'queue'),
-    queueEntrySchema,
-  );
-  const store = createStore<readonly QueueEntry[]>(await storage.readAllRecords());
+  const storage = createRecordStorage(keyValueStore, getQueuePath(userId), queueEntrySchema);
+  const { updateRecord, ...store } = await loadRecordStore(storage, (entry) => entry.itemId);
+  let sequenceNumber = Math.max(0, ...store.getState().map((entry) => entry.sequenceNumber));
 
-  function getOtherEntries(itemId: string): QueueEntry[] {
-    return store.getState().filter((entry) => entry.item.id !== itemId);
+  function createEntry(
+    itemId: string,
+    change: QueueEntry['change'],
+    pageIdsByFileName = {},
+  ): QueueEntry {
+    sequenceNumber += 1;
+    return { itemId, sequenceNumber, change, pageIdsByFileName, failureCount: 0, errorCode: null };
   }
 
-  async function writeEntry(entry: QueueEntry): Promise<void> {
-    await storage.writeRecord(entry.item.id, entry);
-    store.setState([...getOtherEntries(entry.item.id), entry]);
+  function createWrite(
+    type: ItemWrite['type'],
+    id: string,
+    createdAt: string,
+    content: ItemContent,
+  ): ItemWrite {
+    // Parsing rejects a value that the queue could not load after a restart.
+    const item = itemMetadataSchema.parse({
+      ...content,
+      id,
+      createdAt,
+      updatedAt: getIsoDateTime(clock),
+    });
+    return { type, item, pages: content.pages };
   }
 
   return {
-    getState: store.getState,
-    subscribe: store.subscribe,
-    writeEntry,
+    ...store,
+    findEntry: (itemId) => store.getState().find((entry) => entry.itemId === itemId),
 
-    enqueueItem(fields, pageFileNames) {
-      const createdAt = getIsoDateTime(clock);
-      const item = {
-        ...fields,
-        id: device.generateUuid(),
-        pageIds: [],
-        createdAt,
-        updatedAt: createdAt,
-      };
-      return writeEntry({ item, pageFileNames, failureCount: 0 });
-    },
+    createItem: (itemId, content) =>
+      updateRecord(itemId, () =>
+        createEntry(itemId, createWrite('create', itemId, getIsoDateTime(clock), content)),
+      ),
 
-    async retryItem(itemId) {
-      const entry = store.getState().find(({ item }) => item.id === itemId);
-      if (entry) await writeEntry({ ...entry, failureCount: 0 });
-    },
+    editItem: ({ id, createdAt, pages }, content) =>
+      updateRecord(id, (entry) => {
+        if (entry?.change.type === 'delete') {
+          throw new AppError('item_deleted', `itemId (${id}) was deleted`);
+        }
+        const hasUnsentPages = entry !== undefined && entry.change.type !== 'updateFields';
+        const type =
+          hasUnsentPages || !areSameServerPages(content.pages, pages) ? 'replace' : 'updateFields';
+        return createEntry(id, createWrite(type, id, createdAt, content), entry?.pageIdsByFileName);
+      }),
 
-    async removeEntry(itemId) {
-      await storage.removeRecord(itemId);
-      store.setState(getOtherEntries(itemId));
-    },
+    deleteItem: (itemId) => updateRecord(itemId, () => createEntry(itemId, { type: 'delete' })),
+
+    retryItem: (itemId) =>
+      updateRecord(itemId, (entry) => entry && { ...entry, failureCount: 0, errorCode: null }),
+
+    recordUploadedPage: (itemId, fileName, pageId) =>
+      updateRecord(itemId, (entry) => {
+        const pageIdsByFileName = { ...entry?.pageIdsByFileName, [fileName]: pageId };
+        return entry && { ...entry, pageIdsByFileName };
+      }),
+
+    recordFailure: (sentEntry, errorCode) =>
+      updateRecord(sentEntry.itemId, (entry) =>
+        entry?.sequenceNumber === sentEntry.sequenceNumber
+          ? { ...entry, failureCount: entry.failureCount + 1, errorCode }
+          : entry,
+      ),
+
+    removeEntry: (sentEntry) =>
+      updateRecord(sentEntry.itemId, (entry) =>
+        entry?.sequenceNumber === sentEntry.sequenceNumber ? undefined : entry,
+      ),
   };
 }

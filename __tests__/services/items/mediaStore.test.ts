@@ -48,6 +48,13 @@ describe.each([
     expect(await mediaStore.put('item-2', createTestJpeg(), 'image/jpeg')).not.toBe(pageId);
   });
 
+  test("listPageIds returns only the item's pages", async () => {
+    const { mediaStore, pageId } = await setUpStoredPage();
+    await mediaStore.put('item-2', createTestJpeg(), 'image/jpeg');
+
+    expect(await mediaStore.listPageIds('item-1')).toEqual([pageId]);
+  });
+
   test('get rejects after delete', async () => {
     const { mediaStore, pageId } = await setUpStoredPage();
 

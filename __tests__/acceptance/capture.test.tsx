@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { addGalleryPages } from '@/__tests__/support/captureInteractions';
+import {
+  addGalleryPages,
+  openStoredItem,
+  saveReceipt,
+} from '@/__tests__/support/captureInteractions';
 import { enterText, pressButton } from '@/__tests__/support/interactions';
-import { renderSignedInApp } from '@/__tests__/support/renderApp';
+import { renderSignedInApp, setNetworkState } from '@/__tests__/support/renderApp';
 import { createFakeClock } from '@/dev/fakes/fakeClock';
-import { adminFirestore } from '@/dev/seed/seedClients';
+import { createTestItemRepository } from '@/dev/seed/items';
+import { createBearerClient } from '@/dev/seed/seedClients';
 import { createTestUser } from '@/dev/seed/users';
-import { createItemRepository } from '@/services/items/itemRepository';
 
 test('check 1: a new user sees the empty state and totals of $0.00', async () => {
   await renderSignedInApp(await createTestUser());
@@ -31,9 +35,22 @@ test('check 2: a two-page $50 donation is saved in the current year with a $50.0
 
   expect(await screen.findByLabelText(/^Food Pantry, .*\$50\.00, saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Donations in 2027: $50.00')).toBeOnTheScreen();
-  expect(await createItemRepository(adminFirestore, user.id).listItems()).toMatchObject([
+  expect(await createTestItemRepository(user).listItems()).toMatchObject([
     { amountCents: 5000, pageIds: [expect.any(String), expect.any(String)] },
   ]);
+});
+
+test('check 3: a receipt saved offline is pending, and is saved on reconnect without a tap', async () => {
+  const user = await createTestUser();
+  const app = await renderSignedInApp(user);
+  await setNetworkState(app, false);
+
+  await saveReceipt(app, 'Pharmacy');
+  expect(await screen.findByLabelText(/^Pharmacy, .*pending upload/)).toBeOnTheScreen();
+  await setNetworkState(app, true);
+
+  expect(await screen.findByLabelText(/^Pharmacy, .*saved/)).toBeOnTheScreen();
+  expect(await createTestItemRepository(user).listItems()).toMatchObject([{ payee: 'Pharmacy' }]);
 });
 
 test('check 4: a donation without a charity name is blocked and the field is flagged', async () => {
@@ -48,4 +65,18 @@ test('check 4: a donation without a charity name is blocked and the field is fla
   expect(await app.device.keyValueStore.getAllKeys()).not.toContainEqual(
     expect.stringContaining('/queue/'),
   );
+});
+
+test('check 12: a deleted item leaves the list and its pages are no longer retrievable', async () => {
+  const { user, item } = await openStoredItem();
+
+  await pressButton('Delete item');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Nothing captured yet')).toBeOnTheScreen();
+  await waitFor(async () => expect(await createTestItemRepository(user).listItems()).toEqual([]));
+  for (const pageId of item.pageIds) {
+    const download = createBearerClient(user.idToken).requestBytes({ path: `/pages/${pageId}` });
+    await expect(download).rejects.toMatchObject({ code: 'not_found' });
+  }
 });

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
+import { createTestItemRepository } from '@/dev/seed/items';
 import { renderSamplePage } from '@/dev/seed/samplePageImage';
-import { adminFirestore, createBearerClient } from '@/dev/seed/seedClients';
+import { createBearerClient } from '@/dev/seed/seedClients';
 import { createTestUser } from '@/dev/seed/users';
-import { createItemRepository } from '@/services/items/itemRepository';
 
 import { test, toJpegFile } from './preview';
 
@@ -29,7 +29,7 @@ test('stores a 4000x3000 photo with EXIF orientation 6 upright, and does not enl
 
   await expect(page.getByLabel(/^Food Pantry, .*saved/)).toBeVisible();
   await expect(page.getByLabel(/^Donations in \d+: \$50\.00$/)).toBeVisible();
-  const [{ pageIds }] = await createItemRepository(adminFirestore, user.id).listItems();
+  const [{ pageIds }] = await createTestItemRepository(user).listItems();
   const apiClient = createBearerClient(user.idToken);
   const readMetadata = async (pageId) =>
     sharp(await apiClient.requestBytes({ path: `/pages/${pageId}` })).metadata();

@@ -75,8 +75,8 @@ export function CameraModal({
           </View>
           <Touchable
             aria-label={t('capture.camera.shutter')}
-            disabled={!isReady || pageImport.isRunning || pageCount >= MAX_PAGE_COUNT}
-            onPress={() => pageImport.run(takePhoto)}
+            disabled={!isReady || pageImport.isRunning}
+            onPress={() => pageImport.importImages(takePhoto)}
             style={styles.shutter}
           />
           <Touchable

@@ -1,39 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import type { BadgeProps } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { useDateFormatter } from '@/contexts/LanguageContext';
 import { useUserServices } from '@/contexts/UserServicesContext';
-import { getKnownCategory } from '@/domain/items/categories';
+import { lacksAcknowledgment } from '@/domain/items/donationRecords';
 import type { CapturedItem } from '@/domain/items/item';
-import { useAction } from '@/hooks/useAction';
+import { useItemFormatter } from '@/hooks/capture/useItemFormatter';
 import { useShowErrorToast } from '@/hooks/useShowErrorToast';
-import { formatMoney } from '@/utils/formatMoney';
 
-import { APPEARANCE_BY_KIND, APPEARANCE_BY_STATE, ICONS_BY_CATEGORY } from './itemAppearance';
+import { APPEARANCE_BY_STATE, getItemAppearance } from './itemAppearance';
 
 export function ItemRow({ item }: { item: CapturedItem }): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
+  const { t, formatTitle, formatCategory, formatAmount, formatDate } = useItemFormatter();
+  const navigation = useNavigation();
   const { uploadQueue } = useUserServices();
-  const retry = useAction(() => uploadQueue.retryItem(item.id), useShowErrorToast());
-  const category = getKnownCategory(item);
-  const typeLabel = category
-    ? t(`capture.categories.${category}`)
-    : t(`capture.kinds.${item.kind}`);
-  const { icon, tone } = APPEARANCE_BY_KIND[item.kind];
+  const showErrorToast = useShowErrorToast();
+  const { state, uploadedPageCount } = item;
+  const pageCount = item.pages.length;
+
+  const badges: BadgeProps[] = [
+    { label: t(`capture.states.${state}`), ...APPEARANCE_BY_STATE[state] },
+  ];
+  if (uploadedPageCount > 0 && uploadedPageCount < pageCount) {
+    badges.push({
+      label: t('capture.upload.progress', { uploadedPageCount, pageCount }),
+      tone: 'primary',
+    });
+  }
+  if (lacksAcknowledgment(item)) {
+    badges.push({
+      label: t('capture.acknowledgment.badge'),
+      tone: 'warning',
+      icon: 'mail-outline',
+    });
+  }
+
   return (
     <ListRow
-      icon={category ? ICONS_BY_CATEGORY[category] : icon}
-      tone={tone}
-      title={item.charityName ?? item.payee ?? t(`capture.kinds.${item.kind}`)}
-      subtitle={`${typeLabel} · ${formatDate(item.date)}`}
-      value={item.amountCents === null ? undefined : formatMoney(item.amountCents)}
-      badges={[{ label: t(`capture.states.${item.state}`), ...APPEARANCE_BY_STATE[item.state] }]}
+      {...getItemAppearance(item)}
+      title={formatTitle(item)}
+      subtitle={`${formatCategory(item)} · ${formatDate(item.date)}`}
+      value={formatAmount(item)}
+      badges={badges}
+      onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       accessory={
-        item.state === 'failed' && (
-          <Button variant="secondary" label={t('common.retry')} onPress={retry.run} />
+        state === 'failed' && (
+          <Button
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => uploadQueue.retryItem(item.id).catch(showErrorToast)}
+          />
         )
       }
     />

@@ -1,113 +1,80 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { SPACING } from '@/constants/layout';
-import { useDependencies } from '@/contexts/DependenciesContext';
-import { useUserServices } from '@/contexts/UserServicesContext';
-import { MAX_PAGE_COUNT } from '@/domain/items/page';
+import type { ItemFormValues } from '@/domain/items/itemForm';
+import { containsPdf, MAX_PAGE_COUNT, movePage } from '@/domain/items/page';
 import type { PageImport } from '@/hooks/capture/usePageImport';
+import { type MenuAction, useActionMenu } from '@/hooks/useActionMenu';
+import type { Form } from '@/hooks/useForm';
 
-import { CameraModal } from './CameraModal';
-import { PageThumbnail } from './PageThumbnail';
-
-interface PagesFieldProps {
-  fileNames: string[];
-  error: string | undefined;
-  pageImport: PageImport;
-  onRemove(fileName: string): void;
-}
+import { PageSourceButtons } from './PageSourceButtons';
+import { PageThumbnails } from './PageThumbnails';
 
 export function PagesField({
-  fileNames,
-  error,
+  form,
   pageImport,
-  onRemove,
-}: PagesFieldProps): ReactElement {
+}: {
+  form: Form<ItemFormValues>;
+  pageImport: PageImport;
+}): ReactElement {
   const { t } = useTranslation();
-  const { camera, gallery, linking } = useDependencies().device;
-  const { pageFiles } = useUserServices();
-  const [cameraStatus, setCameraStatus] = useState<'closed' | 'open' | 'unavailable'>('closed');
-  const isAddDisabled = fileNames.length >= MAX_PAGE_COUNT || pageImport.isRunning;
+  const navigation = useNavigation();
+  const openMenu = useActionMenu();
+  const { pages, pageMimeType } = form.values;
 
-  async function openCamera(): Promise<void> {
-    const isGranted = await camera.requestPermission().catch(() => false);
-    setCameraStatus(isGranted ? 'open' : 'unavailable');
+  function openPageMenu(pageIndex: number, title: string): void {
+    const createMoveAction = (label: string, toIndex: number): MenuAction[] =>
+      pages[toIndex]
+        ? [
+            {
+              label,
+              onPress: () =>
+                form.updateValues((values) => ({
+                  pages: movePage(values.pages, pageIndex, toIndex),
+                })),
+            },
+          ]
+        : [];
+    openMenu(title, [
+      {
+        label: t('capture.pages.view'),
+        onPress: () => navigation.navigate('ItemPages', { pages, pageMimeType, pageIndex }),
+      },
+      ...createMoveAction(t('capture.pages.moveEarlier'), pageIndex - 1),
+      ...createMoveAction(t('capture.pages.moveLater'), pageIndex + 1),
+      {
+        label: t('capture.pages.remove'),
+        isDestructive: true,
+        onPress: () =>
+          form.updateValues((values) => ({
+            pages: values.pages.filter((_, index) => index !== pageIndex),
+          })),
+      },
+    ]);
   }
 
-  function openGallery(): void {
-    setCameraStatus('closed');
-    void pageImport.run(gallery.pickImages);
+  function getHint(): string {
+    if (pageImport.isRunning) return t('capture.pages.adding');
+    if (pages.length === 0) return t('capture.pages.emptyHint');
+    if (containsPdf(form.values)) return t('capture.pages.pdfHint');
+    return t('capture.pages.count', { pageCount: pages.length, maxPageCount: MAX_PAGE_COUNT });
   }
 
   return (
-    <Field
-      label={t('capture.pages.label')}
-      hint={
-        pageImport.isRunning
-          ? t('capture.pages.adding')
-          : t('capture.pages.count', { pageCount: fileNames.length, maxPageCount: MAX_PAGE_COUNT })
-      }
-      error={error}
-    >
-      {fileNames.length > 0 && (
-        <View style={styles.row}>
-          {fileNames.map((fileName, pageIndex) => (
-            <PageThumbnail
-              key={fileName}
-              uri={pageFiles.getUri(fileName)}
-              pageNumber={pageIndex + 1}
-              onRemove={() => onRemove(fileName)}
-            />
-          ))}
-        </View>
-      )}
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          icon="photo-camera"
-          label={t('capture.pages.camera')}
-          isDisabled={isAddDisabled}
-          onPress={openCamera}
-          style={styles.button}
-        />
-        <Button
-          variant="secondary"
-          icon="photo-library"
-          label={t('capture.pages.gallery')}
-          isDisabled={isAddDisabled}
-          onPress={openGallery}
-          style={styles.button}
-        />
-      </View>
-      {cameraStatus === 'closed' && <ErrorBanner error={pageImport.error} />}
-      {cameraStatus === 'unavailable' && (
-        <Banner
-          tone="warning"
-          icon="no-photography"
-          message={t('capture.camera.unavailable')}
-          actions={[
-            { label: t('common.openSettings'), onPress: linking.openAppSettings },
-            { label: t('capture.camera.useGallery'), onPress: openGallery },
-          ]}
+    <Field label={t('capture.pages.label')} hint={getHint()} error={form.getError('pages')}>
+      {pages.length > 0 && (
+        <PageThumbnails
+          pages={pages}
+          pageMimeType={pageMimeType}
+          actionIcon="edit"
+          onPress={openPageMenu}
         />
       )}
-      {cameraStatus === 'open' && (
-        <CameraModal
-          pageCount={fileNames.length}
-          pageImport={pageImport}
-          onClose={() => setCameraStatus('closed')}
-          onUnavailable={() => setCameraStatus('unavailable')}
-        />
+      {!containsPdf(form.values) && (
+        <PageSourceButtons pageCount={pages.length} pageImport={pageImport} />
       )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
-});

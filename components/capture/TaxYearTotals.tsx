@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
-import { SectionTitle } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { ITEM_KINDS } from '@/domain/items/item';
 import type { TotalsByKind } from '@/domain/items/itemGroups';
@@ -12,44 +11,39 @@ import { formatMoney } from '@/utils/formatMoney';
 
 import { APPEARANCE_BY_KIND } from './itemAppearance';
 
-export function TaxYearTotals({
-  taxYear,
-  totals,
-}: {
+export interface TaxYearTotalsProps {
   taxYear: number;
   totals: TotalsByKind;
-}): ReactElement {
+}
+
+export function TaxYearTotals({ taxYear, totals }: TaxYearTotalsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.container}>
-      <SectionTitle title={t('capture.taxYear', { taxYear })} />
-      <Panel style={styles.totals}>
-        {ITEM_KINDS.map((kind) => {
-          const label = t(`capture.kindPlurals.${kind}`);
-          const amount = formatMoney(totals[kind]);
-          return (
-            <View
-              key={kind}
-              accessible
-              aria-label={t('capture.list.total', { label, taxYear, amount })}
-              style={styles.total}
-            >
-              <AppText variant="caption" color="textSecondary">
-                {label}
-              </AppText>
-              <AppText variant="bodyStrong" color={APPEARANCE_BY_KIND[kind].tone}>
-                {amount}
-              </AppText>
-            </View>
-          );
-        })}
-      </Panel>
-    </View>
+    <Panel style={styles.totals}>
+      {ITEM_KINDS.map((kind) => {
+        const label = t(`capture.kindPlurals.${kind}`);
+        const amount = formatMoney(totals[kind]);
+        return (
+          <View
+            key={kind}
+            accessible
+            aria-label={t('capture.list.total', { label, taxYear, amount })}
+            style={styles.total}
+          >
+            <AppText variant="caption" color="textSecondary">
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong" color={APPEARANCE_BY_KIND[kind].tone}>
+              {amount}
+            </AppText>
+          </View>
+        );
+      })}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm, padding: SPACING.lg },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, padding: SPACING.md },
   total: { flexGrow: 1, alignItems: 'center', gap: 2 },
 });

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
-import type { ItemCategory } from '@/domain/items/categories';
-import type { ItemKind, ItemState } from '@/domain/items/item';
+import { getKnownCategory, type ItemCategory } from '@/domain/items/categories';
+import type { ItemFields, ItemKind, ItemState } from '@/domain/items/item';
 
 export const APPEARANCE_BY_KIND: Record<ItemKind, { icon: IconName; tone: Tone }> = {
   donation: { icon: 'volunteer-activism', tone: 'success' },
@@ -32,3 +32,9 @@ export const ICONS_BY_CATEGORY: Record<ItemCategory, IconName> = {
   irs_letter: 'mail',
   other: 'more-horiz',
 };
+
+export function getItemAppearance(item: ItemFields): { icon: IconName; tone: Tone } {
+  const category = getKnownCategory(item);
+  const { icon, tone } = APPEARANCE_BY_KIND[item.kind];
+  return { icon: category ? ICONS_BY_CATEGORY[category] : icon, tone };
+}

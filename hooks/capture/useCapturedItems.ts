@@ -5,11 +5,13 @@ import { useUserServices } from '@/contexts/UserServicesContext';
 import { MINUTE_MS } from '@/domain/clock';
 import type { CapturedItem, StoredItem } from '@/domain/items/item';
 import { ITEMS_QUERY_KEY } from '@/services/items/itemsCache';
-import { mergeQueuedItems } from '@/services/items/uploadQueue';
+import { mergeQueuedItems } from '@/services/items/queueEntry';
 
 interface CapturedItems {
   /** The stored and the queued items. Undefined until either source has any to show. */
   items: CapturedItem[] | undefined;
+  /** False until this phone has fetched the list, so `items` may lack the older items. */
+  isComplete: boolean;
   query: UseQueryResult<StoredItem[]>;
 }
 
@@ -22,10 +24,7 @@ export function useCapturedItems(): CapturedItems {
     staleTime: 15 * MINUTE_MS,
   });
   const entries = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getState);
-  const items = useMemo(
-    () =>
-      query.data || entries.length > 0 ? mergeQueuedItems(query.data ?? [], entries) : undefined,
-    [query.data, entries],
-  );
-  return { items, query };
+  const items = useMemo(() => mergeQueuedItems(query.data ?? [], entries), [query.data, entries]);
+  const isComplete = query.dataUpdatedAt > 0;
+  return { items: isComplete || items.length > 0 ? items : undefined, isComplete, query };
 }

@@ -1,96 +1,59 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemFormFields } from '@/components/capture/ItemFormFields';
-import { PagesField } from '@/components/capture/PagesField';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { Panel } from '@/components/ui/Panel';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SubmitFooter } from '@/components/ui/SubmitFooter';
+import { DraftConflict } from '@/components/capture/DraftConflict';
+import { ItemForm } from '@/components/capture/ItemForm';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useUserServices } from '@/contexts/UserServicesContext';
-import { getDefaultCategory } from '@/domain/items/categories';
-import { ITEM_KINDS, type ItemKind } from '@/domain/items/item';
-import {
-  createEmptyItemForm,
-  type ItemFormValues,
-  toItemFields,
-  validateItemForm,
-} from '@/domain/items/itemForm';
-import { usePageImport } from '@/hooks/capture/usePageImport';
-import { useExitConfirmation } from '@/hooks/useExitConfirmation';
-import { useForm } from '@/hooks/useForm';
+import { createItemFormValues } from '@/domain/items/itemForm';
 import { useToday } from '@/hooks/useToday';
 import type { MainScreenProps } from '@/navigation/types';
-import { reportError } from '@/services/appError';
+import { NEW_ITEM_DRAFT_ID } from '@/services/items/draftStore';
 
-export function CaptureItemScreen({ navigation }: MainScreenProps<'CaptureItem'>): ReactElement {
+export function CaptureItemScreen({
+  navigation,
+  route,
+}: MainScreenProps<'CaptureItem'>): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useDependencies().device;
-  const { uploadQueue, pageFiles } = useUserServices();
+  const { generateUuid } = useDependencies().device;
+  const { draftStore, uploadQueue } = useUserServices();
   const showToast = useShowToast();
-  const form = useForm({
-    initialValues: createEmptyItemForm(useToday()),
-    validate: validateItemForm,
-    onSubmit: saveItem,
-  });
-  const exitConfirmation = useExitConfirmation(form.isDirty);
-  const { kind, pageFileNames } = form.values;
-  const pageImport = usePageImport(pageFileNames.length, (fileName) =>
-    form.updateValues((values) => ({ pageFileNames: [...values.pageFileNames, fileName] })),
-  );
+  const today = useToday();
+  const prefill = route.params?.prefill;
+  const [storedDraft, setStoredDraft] = useState(() => draftStore.findDraft(NEW_ITEM_DRAFT_ID));
+  const [newDraft] = useState(() => ({
+    id: NEW_ITEM_DRAFT_ID,
+    itemId: generateUuid(),
+    values: createItemFormValues(today, prefill),
+  }));
+  const draft = storedDraft ?? newDraft;
 
-  async function saveItem(values: ItemFormValues): Promise<void> {
-    await uploadQueue.enqueueItem(toItemFields(values), values.pageFileNames);
-    haptics.notifySuccess();
+  function leaveScreen(): void {
     showToast({ tone: 'success', message: t('capture.form.saved') });
-    exitConfirmation.allowExit();
-    navigation.popTo('CaptureList');
+    if (prefill) navigation.goBack();
+    else navigation.popTo('CaptureList');
   }
 
-  function selectKind(nextKind: ItemKind): void {
-    if (nextKind === kind) return;
-    form.updateValues(() => ({ kind: nextKind, category: getDefaultCategory(nextKind) }));
-  }
-
-  function removePage(fileName: string): void {
-    form.setValue(
-      'pageFileNames',
-      pageFileNames.filter((name) => name !== fileName),
-    );
-    pageFiles.deleteFiles([fileName]).catch(reportError);
-  }
-
-  return (
-    <Screen
-      title={t('capture.form.title')}
-      footer={
-        <SubmitFooter form={form} label={t('common.save')} isDisabled={pageImport.isRunning} />
-      }
-    >
-      <ScrollContent>
-        <SegmentedControl
-          label={t('capture.form.kind')}
-          options={ITEM_KINDS.map((value) => ({ value, label: t(`capture.kinds.${value}`) }))}
-          value={kind}
-          onChange={selectKind}
-        />
-        <Panel>
-          <PagesField
-            fileNames={pageFileNames}
-            error={form.getError('pageFileNames')}
-            pageImport={pageImport}
-            onRemove={removePage}
-          />
-        </Panel>
-        <ItemFormFields form={form} />
-      </ScrollContent>
-      <DiscardDialog
-        exitConfirmation={exitConfirmation}
-        onDiscard={() => pageFiles.deleteFiles(pageFileNames).catch(reportError)}
+  const isSameTransaction =
+    Boolean(prefill?.transactionId) && prefill?.transactionId === draft.values.transactionId;
+  if (prefill && storedDraft && !isSameTransaction) {
+    return (
+      <DraftConflict
+        draft={storedDraft}
+        onContinue={() => navigation.setParams({ prefill: undefined })}
+        onDiscard={() => setStoredDraft(undefined)}
       />
-    </Screen>
+    );
+  }
+  return (
+    <ItemForm
+      title={t('capture.form.title')}
+      initialDraft={draft}
+      isRestored={draft === storedDraft}
+      isPrefilled={prefill !== undefined}
+      onSave={(content) => uploadQueue.createItem(draft.itemId, content)}
+      onSaved={leaveScreen}
+    />
   );
 }

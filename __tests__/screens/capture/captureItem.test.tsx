@@ -1,20 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addGalleryPages } from '@/__tests__/support/captureInteractions';
-import { enterText, pressButton, pressControl } from '@/__tests__/support/interactions';
-import { renderSignedInApp } from '@/__tests__/support/renderApp';
+import { addGalleryPages, openCaptureForm } from '@/__tests__/support/captureInteractions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '@/__tests__/support/interactions';
 import { createTestJpeg } from '@/__tests__/support/testJpeg';
 import { createFakeClock } from '@/dev/fakes/fakeClock';
-import { createTestUser } from '@/dev/seed/users';
-
-async function openCaptureForm(overrides = {}) {
-  const app = await renderSignedInApp(await createTestUser(), overrides);
-  await pressButton('Capture item');
-  return app;
-}
 
 test('files a donation captured at 21:00 on 2026-12-31 in Los Angeles under 2026', async () => {
-  const app = await openCaptureForm({ clock: createFakeClock('2026-12-31T21:00:00-08:00') });
+  const { app } = await openCaptureForm({ clock: createFakeClock('2026-12-31T21:00:00-08:00') });
 
   await addGalleryPages(app, 1);
   await enterText('Amount', '$50');
@@ -25,7 +22,7 @@ test('files a donation captured at 21:00 on 2026-12-31 in Los Angeles under 2026
 });
 
 test('adds a page from the camera', async () => {
-  const app = await openCaptureForm();
+  const { app } = await openCaptureForm();
   app.device.camera.photos = [createTestJpeg()];
 
   await pressButton('Camera');
@@ -36,7 +33,7 @@ test('adds a page from the camera', async () => {
 });
 
 test('offers the gallery when camera access is denied', async () => {
-  const app = await openCaptureForm();
+  const { app } = await openCaptureForm();
   app.device.camera.isPermissionGranted = false;
   app.device.gallery.images = [createTestJpeg()];
 
@@ -47,7 +44,7 @@ test('offers the gallery when camera access is denied', async () => {
 });
 
 test('keeps five of six selected images and states the limit', async () => {
-  const app = await openCaptureForm();
+  const { app } = await openCaptureForm();
 
   await addGalleryPages(app, 6);
 
@@ -65,7 +62,7 @@ test('explains an amount with misplaced separators', async () => {
 });
 
 test('keeps the form when the queue write fails', async () => {
-  const app = await openCaptureForm();
+  const { app } = await openCaptureForm();
   await pressControl('radio', 'Receipt');
   await addGalleryPages(app, 1);
   const { setItem } = app.device.keyValueStore;
@@ -74,16 +71,51 @@ test('keeps the form when the queue write fails', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('alert', { name: /couldn't save to this phone/ }),
+  ).toBeOnTheScreen();
   expect(screen.getByText('1 of 5 pages')).toBeOnTheScreen();
 });
 
 test('deletes the page files when the user confirms discarding the form', async () => {
-  const app = await openCaptureForm();
+  const { app } = await openCaptureForm();
   await addGalleryPages(app, 2);
 
   await pressButton('Back');
   await pressButton('Discard');
 
   await waitFor(() => expect(app.device.documentFiles.bytesByPath.size).toBe(0));
+});
+
+test('selects the previous tax year for a W-2 dated in January, and says so', async () => {
+  await openCaptureForm({ clock: createFakeClock('2027-01-20T12:00:00-08:00') });
+
+  await pressControl('radio', 'Document');
+  await pressControl('radio', 'W-2');
+
+  expect(await screen.findByText(/so we chose 2026/)).toBeOnTheScreen();
+});
+
+test('files an item under the selected tax year', async () => {
+  const { app } = await openCaptureForm({ clock: createFakeClock('2027-01-20T12:00:00-08:00') });
+  await pressControl('radio', 'Receipt');
+  await addGalleryPages(app, 1);
+  await enterText('Amount (optional)', '12');
+
+  await selectOption('Tax year', '2025');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Receipts in 2025: $12.00')).toBeOnTheScreen();
+});
+
+test('does not flag a $250 gift whose acknowledgment the user has', async () => {
+  const { app } = await openCaptureForm();
+  await addGalleryPages(app, 1);
+  await enterText('Amount', '250');
+  await enterText('Charity', 'Food Pantry');
+
+  await pressControl('radio', 'I have it');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText(/^Food Pantry, .*saved$/)).toBeOnTheScreen();
 });

@@ -4,6 +4,9 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#006CD5';
 const DARK_BRAND_COLOR = '#004A91';
 
+// Without this key, Android lists locations without a map.
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY?.trim();
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Taxwren',
@@ -15,6 +18,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: './locales/native/en.json', es: './locales/native/es.json' },
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   ios: {
     bundleIdentifier: 'com.taxwren.app',
     config: { usesNonExemptEncryption: false },
@@ -86,5 +90,6 @@ module.exports = {
         dark: { image: './assets/mark.png', backgroundColor: DARK_BRAND_COLOR },
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
 };

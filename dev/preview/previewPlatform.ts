@@ -12,6 +12,8 @@ import { linking } from '@/device/linking';
 import { createPageEncoder } from '@/device/pageEncoder';
 
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewGeolocation } from './previewGeolocation';
+import { PreviewLocationMap } from './PreviewLocationMap';
 import { PreviewPdfView } from './PreviewPdfView';
 
 function createObjectUrl(bytes: Uint8Array): string {
@@ -39,10 +41,12 @@ export function createDevPlatform(): DevPlatform {
       cacheFiles: createFakeFileStore('cache', createObjectUrl),
       documentFiles: createFakeFileStore('documents', createObjectUrl),
       documentPicker: createDocumentPicker(readObjectUrl),
+      geolocation: previewGeolocation,
       pageEncoder: createPageEncoder(readObjectUrl),
       getLanguageCode: () => navigator.language.slice(0, 2),
       CameraPreview,
       DatePicker: PreviewDatePicker,
+      LocationMap: PreviewLocationMap,
       PdfView: PreviewPdfView,
     },
   };

@@ -20,6 +20,18 @@ export function isAllDay({ openMinute, closeMinute }: OpeningPeriod): boolean {
   return closeMinute - openMinute === MINUTES_PER_DAY;
 }
 
+export function getLocalTime(
+  timeMs: number,
+  utcOffsetMinutes: number,
+): { weekday: number; minuteOfDay: number } {
+  // After the shift, the UTC fields hold the local time.
+  const shiftedTime = new Date(timeMs + utcOffsetMinutes * MINUTE_MS);
+  return {
+    weekday: shiftedTime.getUTCDay(),
+    minuteOfDay: shiftedTime.getUTCHours() * 60 + shiftedTime.getUTCMinutes(),
+  };
+}
+
 /** Returns null if the schedule does not say. */
 export function getOpenStatus(
   { hours, utcOffsetMinutes }: Schedule,
@@ -29,12 +41,12 @@ export function getOpenStatus(
   if (hours.filter(isAllDay).length === 7) return 'alwaysOpen';
   if (utcOffsetMinutes === null) return null;
 
-  // After the shift, the UTC fields hold the location's local time.
-  const localTime = new Date(timeMs + utcOffsetMinutes * MINUTE_MS);
-  const minuteOfDay = localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
+  const { weekday, minuteOfDay } = getLocalTime(timeMs, utcOffsetMinutes);
   const isOpen = hours.some(
-    ({ weekday, openMinute, closeMinute }) =>
-      weekday === localTime.getUTCDay() && openMinute <= minuteOfDay && minuteOfDay < closeMinute,
+    (period) =>
+      period.weekday === weekday &&
+      period.openMinute <= minuteOfDay &&
+      minuteOfDay < period.closeMinute,
   );
   return isOpen ? 'open' : 'closed';
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BalancePanel } from '@/components/card/BalancePanel';
 import { NoCardLinked } from '@/components/card/NoCardLinked';
 import { TransactionList } from '@/components/card/TransactionList';
+import { FindLocationsRow } from '@/components/locations/FindLocationsRow';
 import { AsOfLabel } from '@/components/ui/AsOfLabel';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
@@ -36,6 +37,7 @@ function LinkedCard({
         <View style={styles.header}>
           <AsOfLabel query={transactionsQuery.isRefetchError ? transactionsQuery : accountQuery} />
           <BalancePanel account={account} />
+          <FindLocationsRow />
           <SectionTitle title={t('card.transactions.title')} />
         </View>
       }

@@ -67,9 +67,15 @@ function cacheCreditLine(queryClient: QueryClient, line: CreditLine): void {
   queryClient.setQueryData<Credit>(CREDIT_QUERY_KEY, { isCardholder: true, line });
 }
 
-async function recoverPayment(services: CreditServices, payment: CreditPayment): Promise<void> {
+async function recoverPayment(
+  services: CreditServices,
+  payment: CreditPayment,
+  signal: AbortSignal,
+): Promise<void> {
   try {
     const { line } = await requestRecovery(services.apiClient, payment);
+    // A newer payment cancels the query, and `line` may not list that payment.
+    if (signal.aborted) return;
     cacheCreditLine(services.queryClient, line);
   } catch (error) {
     if (!isPaymentRefusal(error)) throw error;
@@ -78,10 +84,10 @@ async function recoverPayment(services: CreditServices, payment: CreditPayment):
 }
 
 /** Recovers the unconfirmed payments first, so that the result accounts for each of them. */
-export async function loadCredit(services: CreditServices): Promise<Credit> {
+export async function loadCredit(services: CreditServices, signal: AbortSignal): Promise<Credit> {
   const { apiClient, queryClient } = services;
   for (const payment of await queryClient.ensureQueryData(getUnconfirmedQueryOptions(services))) {
-    await recoverPayment(services, payment);
+    await recoverPayment(services, payment, signal);
   }
   const credit = await fetchCredit(apiClient);
   if (credit.line) refreshCardIfCharged(queryClient, credit.line);

@@ -32,7 +32,7 @@ export function useCredit(): CreditState {
   const { data: unconfirmedPayments = [] } = useQuery(getUnconfirmedQueryOptions(services));
   const query = useQuery({
     queryKey: CREDIT_QUERY_KEY,
-    queryFn: () => loadCredit(services),
+    queryFn: ({ signal }) => loadCredit(services, signal),
     refetchInterval: ({ state }) =>
       getPollIntervalMs(
         [...unconfirmedPayments, ...(state.data?.line?.payments ?? [])],

@@ -36,7 +36,8 @@ export interface PaymentReview {
 }
 
 type PaymentStep =
-  { name: 'form'; error?: unknown } | { name: 'review' | 'submitted'; review: PaymentReview };
+  | { name: 'form'; failure?: { error: unknown; values: PaymentValues } }
+  | { name: 'review' | 'submitted'; review: PaymentReview };
 
 interface PaymentFlow {
   /** Submitting it opens the review. */
@@ -44,6 +45,8 @@ interface PaymentFlow {
   step: PaymentStep;
   amountErrorCode: string | undefined;
   confirmation: Action<[PaymentReview]>;
+  /** Why the latest payment was not made. Null once the user edits the form. */
+  paymentError: unknown;
   exitConfirmation: ExitConfirmation;
   closeReview(): void;
 }
@@ -116,13 +119,17 @@ export function usePaymentFlow(
     onSubmitted(payment);
   }
 
-  const confirmation = useAction(confirmPayment, (error) => setStep({ name: 'form', error }));
+  const confirmation = useAction(confirmPayment, (error) =>
+    setStep({ name: 'form', failure: { error, values: form.values } }),
+  );
+  const failure = step.name === 'form' ? step.failure : undefined;
 
   return {
     form,
     step,
     amountErrorCode: validatePaymentValues(form.values, limits, today).amount,
     confirmation,
+    paymentError: failure?.values === form.values ? failure.error : null,
     exitConfirmation,
     closeReview() {
       if (!confirmation.isRunning) setStep({ name: 'form' });

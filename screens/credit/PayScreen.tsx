@@ -30,7 +30,7 @@ function PayForm({ line, onSubmitted }: PayFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: account } = useCardAccount();
-  const { form, step, amountErrorCode, confirmation, exitConfirmation, closeReview } =
+  const { form, step, amountErrorCode, confirmation, paymentError, exitConfirmation, closeReview } =
     usePaymentFlow(line, account ?? null, onSubmitted);
 
   /** More digits cannot correct an amount above a limit, so these errors show while typing. */
@@ -49,7 +49,7 @@ function PayForm({ line, onSubmitted }: PayFormProps): ReactElement {
       title={t('credit.pay.title')}
       footer={
         <>
-          {step.name === 'form' && <ErrorBanner error={step.error} />}
+          <ErrorBanner error={paymentError} />
           <SubmitFooter
             form={form}
             label={t('credit.pay.review')}

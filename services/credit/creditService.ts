@@ -56,9 +56,5 @@ export function createUnconfirmedPaymentStorage(
   store: KeyValueStore,
   userId: string,
 ): RecordStorage<CreditPayment> {
-  return createRecordStorage(
-    store,
-    getUserPath(userId, 'unconfirmedPayments'),
-    creditPaymentSchema,
-  );
+  return createRecordStorage(store, getUserPath(userId, 'payments'), creditPaymentSchema);
 }

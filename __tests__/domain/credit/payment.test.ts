@@ -1,5 +1,6 @@
-import { validatePaymentAmount } from '@/domain/credit/payment';
+import { failureReasonSchema, validatePaymentAmount } from '@/domain/credit/payment';
 import { createPaymentValues, validatePaymentValues } from '@/domain/credit/paymentForm';
+import { buildTranslation } from '@/locales/i18n';
 
 test.each([
   [100, { payableCents: 20000 }, undefined],
@@ -30,3 +31,7 @@ test.each([
     expect(validatePaymentValues(values, limits, '2027-01-07').amount).toBe(expectedCode);
   },
 );
+
+test.each(failureReasonSchema.options)('the failure reason %s has a translation', (reason) => {
+  expect(buildTranslation('en').errors).toHaveProperty(`payment_${reason}`);
+});

@@ -10,6 +10,7 @@ import { enterText, openTab, pressButton, pressControl } from '@/__tests__/suppo
 import { renderSignedInApp, setNetworkState } from '@/__tests__/support/renderApp';
 import { TEST_CARD_NUMBERS } from '@/dev/fakeCardTokenizer';
 import { createBorrower, seedPayment } from '@/dev/seed/creditLines';
+import { backOfficeClient } from '@/dev/seed/seedClients';
 import { TEST_NONCES } from '@/dev/testNonces';
 
 test.each([
@@ -32,6 +33,19 @@ test("blocks an amount above the prepaid card's balance", async () => {
 
   expect(screen.getByText(/^Your prepaid card doesn't have that much/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Review and confirm' })).toBeDisabled();
+});
+
+test('offers only a bank card to a customer without a prepaid card', async () => {
+  const user = await createBorrower();
+  const path = `/customers/${user.customerId}`;
+  await backOfficeClient.sendRequest({ method: 'PUT', path, json: { name: 'No Card' } });
+  await renderSignedInApp(user);
+  await openTab('Credit');
+
+  await pressButton('Make a payment');
+
+  expect(await screen.findByRole('radio', { name: /^Bank card/ })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: /^Prepaid card/ })).not.toBeOnTheScreen();
 });
 
 test('flags an invalid card number before the review', async () => {
@@ -79,6 +93,16 @@ test('a decline shows its reason and keeps the form for another card', async () 
   await pressButton('Confirm payment');
 
   expect(await screen.findByText('Payment made')).toBeOnTheScreen();
+});
+
+test('hides a decline once the user edits the form', async () => {
+  await renderSignedInApp(await createBorrower());
+  await confirmPayment(TEST_CARD_NUMBERS.declined);
+  await screen.findByText(/^The card was declined/);
+
+  await enterText('Card number', '4');
+
+  expect(screen.queryByText(/^The card was declined/)).not.toBeOnTheScreen();
 });
 
 test("a bank card's number reaches neither the API nor the phone's storage", async () => {

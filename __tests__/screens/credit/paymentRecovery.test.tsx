@@ -11,8 +11,14 @@ import {
   restartSignedInApp,
   setNetworkState,
 } from '@/__tests__/support/renderApp';
+import {
+  findLockScreen,
+  submitUnlockPassword,
+  suspendApp,
+} from '@/__tests__/support/sessionInteractions';
 import { TEST_CARD_NUMBERS } from '@/dev/fakeCardTokenizer';
 import { createBorrower } from '@/dev/seed/creditLines';
+import { backOfficeClient } from '@/dev/seed/seedClients';
 
 /** Renders the app with `handlePayment` as the `fetch` of each payment request. */
 async function renderWithPaymentHandler(handlePayment) {
@@ -24,6 +30,24 @@ async function renderWithPaymentHandler(handlePayment) {
   return { app, user, paymentFetch };
 }
 
+/** Confirms a payment whose request stays in flight until `releaseRequest` is called. */
+async function startDeferredPayment() {
+  let releaseRequest;
+  const release = new Promise((resolve) => (releaseRequest = resolve));
+  const context = await renderWithPaymentHandler((url, init) =>
+    release.then(() => fetch(url, init)),
+  );
+  await confirmPayment();
+  await waitFor(() => expect(context.paymentFetch).toHaveBeenCalled());
+  return {
+    ...context,
+    releaseRequest() {
+      releaseRequest();
+      return context.paymentFetch.mock.results[0].value;
+    },
+  };
+}
+
 async function dropConnection(app) {
   app.device.network.setOnline(false);
   throw new Error('ECONNRESET');
@@ -31,7 +55,7 @@ async function dropConnection(app) {
 
 function listStoredPaymentKeys(app) {
   return [...app.device.keyValueStore.valuesByKey.keys()].filter((key) =>
-    key.includes('/unconfirmedPayments/'),
+    key.includes('/payments/'),
   );
 }
 
@@ -124,12 +148,7 @@ test('an undelivered payment is not sent on reconnect, and ends as not charged',
 });
 
 test('after process death during the request, an offline start shows the payment as checking', async () => {
-  let abortRequest;
-  const { app, paymentFetch } = await renderWithPaymentHandler(
-    () => new Promise((_resolve, reject) => (abortRequest = reject)),
-  );
-  await confirmPayment();
-  await waitFor(() => expect(paymentFetch).toHaveBeenCalled());
+  const { app, releaseRequest } = await startDeferredPayment();
   await setNetworkState(app, false);
 
   await restartSignedInApp(app);
@@ -137,5 +156,42 @@ test('after process death during the request, an offline start shows the payment
   expect(
     await screen.findByRole('button', { name: /^Credit line, .*Checking your payment$/ }),
   ).toBeOnTheScreen();
-  abortRequest(new Error('The test has ended'));
+  await releaseRequest();
+});
+
+test('a request that arrives after a restart reported its failure charges nothing', async () => {
+  const { app, user, releaseRequest } = await startDeferredPayment();
+  await restartSignedInApp(app);
+  await screen.findByText("Payment didn't go through");
+
+  await releaseRequest();
+
+  expect(await listServerPayments(user)).toMatchObject([{ state: 'failed', processorRef: null }]);
+});
+
+test('a payment in flight survives a lock and a refresh', async () => {
+  const { app, user, releaseRequest } = await startDeferredPayment();
+  await suspendApp(app, 16);
+  await findLockScreen();
+  await submitUnlockPassword(user.password);
+  await pressButton('Refresh');
+  await screen.findByRole('button', { name: 'Refresh', disabled: false });
+
+  await releaseRequest();
+
+  expect(await screen.findByText('Nothing due right now')).toBeOnTheScreen();
+});
+
+test('a refused recovery does not block the Credit tab', async () => {
+  const { app, user } = await renderWithPaymentHandler(() => dropConnection(app));
+  await confirmPayment();
+  await pressButton('Done');
+  await backOfficeClient.sendRequest({
+    method: 'DELETE',
+    path: `/customers/${user.customerId}/link`,
+  });
+
+  await setNetworkState(app, true);
+
+  expect(await screen.findByRole('heading', { name: 'No card linked' })).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { FileStore } from '@/device/fileStore';
-import { hasPdfHeader } from '@/domain/returns/returnPdf';
+import { hasPdfHeader } from '@/domain/items/page';
 import { returnsResponseSchema, type TaxReturn } from '@/domain/returns/taxReturn';
 
 import type { ApiClient } from './apiClient';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/layout';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import { PDF_MIME_TYPE } from '@/domain/returns/returnPdf';
+import { PDF_MIME_TYPE } from '@/domain/items/page';
 import { useAction } from '@/hooks/useAction';
 import { useShowErrorToast } from '@/hooks/useShowErrorToast';
 

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/Panel';
-import { useDependencies } from '@/contexts/DependenciesContext';
 import type { TaxReturn } from '@/domain/returns/taxReturn';
-import { useShowErrorToast } from '@/hooks/useShowErrorToast';
+import { useLocationLinks } from '@/hooks/locations/useLocationLinks';
 
 /** The rows that open the return's PDF and call the office that prepared it. */
 export function ReturnLinks({ taxReturn }: { taxReturn: TaxReturn }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { linking } = useDependencies().device;
-  const showErrorToast = useShowErrorToast();
+  const { dialPhone } = useLocationLinks();
   const { id: returnId, officePhone } = taxReturn;
   return (
     <RowGroup>
@@ -28,9 +26,7 @@ export function ReturnLinks({ taxReturn }: { taxReturn: TaxReturn }): ReactEleme
           icon="call"
           title={t('returns.status.callOffice')}
           subtitle={officePhone}
-          onPress={() =>
-            linking.openUrl(`tel:${officePhone.replace(/[^\d+]/g, '')}`).catch(showErrorToast)
-          }
+          onPress={() => dialPhone(officePhone.replace(/[^\d+]/g, ''))}
         />
       )}
     </RowGroup>

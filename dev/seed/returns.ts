@@ -1,4 +1,4 @@
-import { PDF_MIME_TYPE } from '@/domain/returns/returnPdf';
+import { PDF_MIME_TYPE } from '@/domain/items/page';
 import type { ReturnDetails } from '@/domain/returns/taxReturn';
 
 import { backOfficeClient } from './seedClients';

@@ -1,8 +1,8 @@
 import { RETURN_PATH, RETURN_PDF_PATH, setUpReturnsApi } from '@/__tests__/support/returnsApi';
 import { expectApiError } from '@/__tests__/support/testApi';
 import { createPdfBytes, REJECTION_DETAILS } from '@/__tests__/support/testReturns';
-import { MAX_RETURN_PDF_BYTES } from '@/domain/returns/returnPdf';
 import { HttpError } from '@/functions/src/http/httpError';
+import { MAX_RETURN_PDF_BYTES } from '@/functions/src/returns/officeReturns';
 import { getPdfBlobId } from '@/functions/src/returns/returnRecords';
 import { computeSha256 } from '@/functions/src/storage/hash';
 

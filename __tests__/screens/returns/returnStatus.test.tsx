@@ -51,10 +51,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('offers an appointment for a rejected return', async () => {
+test('opens Offices from the Book button of a rejected return', async () => {
   await renderReturnStatus({ details: REJECTION_DETAILS });
 
-  expect(screen.getByRole('button', { name: 'Book an appointment' })).toBeOnTheScreen();
+  await pressButton('Book an appointment');
+
+  expect(await screen.findByRole('heading', { name: 'Offices' })).toBeOnTheScreen();
 });
 
 test('says that a draft is not filed', async () => {

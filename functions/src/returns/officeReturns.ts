@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { hasPdfHeader, MAX_RETURN_PDF_BYTES } from '@/domain/returns/returnPdf';
+import { hasPdfHeader } from '@/domain/items/page';
 import type { ReturnDetails } from '@/domain/returns/taxReturn';
 import { getCustomer } from '@/functions/src/customers/customers';
 import type { ServerDependencies } from '@/functions/src/dependencies';
@@ -15,6 +15,8 @@ import {
   type ReturnKey,
   type ReturnRecord,
 } from './returnRecords';
+
+export const MAX_RETURN_PDF_BYTES = 10_000_000;
 
 /** Creates the return or replaces its details. Its PDF stays. */
 export async function storeReturn(

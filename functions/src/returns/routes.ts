@@ -1,4 +1,4 @@
-import { PDF_MIME_TYPE } from '@/domain/returns/returnPdf';
+import { PDF_MIME_TYPE } from '@/domain/items/page';
 import { idSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
 import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';

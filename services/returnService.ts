@@ -10,7 +10,7 @@ export interface ReturnService {
   /** Returns null if the user is not linked to a customer. */
   fetchReturns(): Promise<TaxReturn[] | null>;
   /** Returns the URI of the local PDF, downloaded if necessary, or null if the return has none. */
-  loadPdf(taxReturn: TaxReturn, signal: AbortSignal): Promise<string | null>;
+  loadPdf(taxReturn: TaxReturn): Promise<string | null>;
 }
 
 export function createReturnService(
@@ -36,15 +36,13 @@ export function createReturnService(
       return returns;
     },
 
-    async loadPdf({ id, taxYear, pdfUrl, pdfSha256 }, signal) {
+    async loadPdf({ id, taxYear, pdfUrl, pdfSha256 }) {
       if (pdfUrl === null) return null;
       const versionsDirectory = `${cacheDirectory}/${id}`;
       const path = `${versionsDirectory}/${pdfSha256}/tax-return-${taxYear}.pdf`;
       if (await cacheFiles.hasFile(path)) return cacheFiles.getUri(path);
 
       const bytes = await downloadPdf(pdfUrl);
-      // A download that ends after sign-out must not write to the cleared cache.
-      if (signal.aborted) throw new Error(`The download of pdfUrl (${pdfUrl}) was aborted`);
       await cacheFiles.deleteDirectory(versionsDirectory);
       await cacheFiles.writeBytes(path, bytes).catch((error: Error) => {
         throw new AppError('device_storage_failed', error.message);

@@ -22,7 +22,7 @@ export function useReturnPdf(taxReturn: TaxReturn): UseQueryResult<string | null
   const { loadPdf } = useReturnService();
   return useQuery({
     queryKey: ['returnPdf', taxReturn.id, taxReturn.pdfSha256],
-    queryFn: ({ signal }) => loadPdf(taxReturn, signal),
+    queryFn: () => loadPdf(taxReturn),
     // A cached file needs no network. The system can purge it, so each visit checks for it again.
     networkMode: 'always',
     gcTime: 0,

@@ -14,9 +14,10 @@ import { APPEARANCE_BY_APPOINTMENT_STATE } from './appointmentAppearance';
 function AppointmentRow({ appointment }: { appointment: Appointment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatSlot } = useOfficeTimeFormatter();
+  const { formatSlotDate, formatSlotTime } = useOfficeTimeFormatter();
   const { id, state, service, office } = appointment;
   const { icon, tone } = APPEARANCE_BY_APPOINTMENT_STATE[state];
+  const serviceName = t(`appointments.services.${service}`);
   const badges: BadgeProps[] = [];
   if (state !== 'booked') badges.push({ label: t(`appointments.states.${state}`), tone });
   if (office.isSample) badges.push({ label: t('locations.sample.badge'), tone: 'warning' });
@@ -24,8 +25,8 @@ function AppointmentRow({ appointment }: { appointment: Appointment }): ReactEle
     <ListRow
       icon={icon}
       tone={tone}
-      title={formatSlot(appointment)}
-      subtitle={`${t(`appointments.services.${service}`)} · ${office.name}`}
+      title={formatSlotDate(appointment)}
+      subtitle={`${formatSlotTime(appointment)} · ${serviceName}\n${office.name}`}
       badges={badges}
       onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: id })}
     />

@@ -67,7 +67,7 @@ test('adds pins when the radius grows', async () => {
   const initialPinCount = screen.getAllByLabelText(/^Pin: /).length;
 
   await pressControl('radio', '25 miles');
-  await screen.findByText(/within 25 miles/);
+  await screen.findByText(/within 25 miles/i);
 
   expect(screen.getAllByLabelText(/^Pin: /).length).toBeGreaterThan(initialPinCount);
 });

@@ -1,5 +1,4 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,14 +19,6 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const { showActionSheetWithOptions } = useActionSheet();
-  // The sheet outlives a lock, which unmounts the screen that opened it.
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   return (title, actions) => {
     Keyboard.dismiss();
@@ -41,7 +32,6 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
         ),
         userInterfaceStyle: colorScheme,
         // The remaining options style the sheet that Android shows.
-        autoFocus: true,
         destructiveColor: colors.error,
         textStyle: { ...TYPOGRAPHY.body, color: colors.textPrimary },
         titleTextStyle: { ...TYPOGRAPHY.label, color: colors.textSecondary },
@@ -52,9 +42,7 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
           backgroundColor: colors.surface,
         },
       },
-      (selectedIndex = actions.length) => {
-        if (isMountedRef.current) actions[selectedIndex]?.onPress();
-      },
+      (selectedIndex = actions.length) => actions[selectedIndex]?.onPress(),
     );
   };
 }

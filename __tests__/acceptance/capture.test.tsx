@@ -4,6 +4,8 @@ import {
   addGalleryPages,
   openStoredItem,
   saveReceipt,
+  selectMenuOption,
+  waitForStoredItems,
 } from '@/__tests__/support/captureInteractions';
 import { enterText, pressButton } from '@/__tests__/support/interactions';
 import { renderSignedInApp, setNetworkState } from '@/__tests__/support/renderApp';
@@ -79,4 +81,14 @@ test('check 12: a deleted item leaves the list and its pages are no longer retri
     const download = createBearerClient(user.idToken).requestBytes({ path: `/pages/${pageId}` });
     await expect(download).rejects.toMatchObject({ code: 'not_found' });
   }
+});
+
+test('the platform action sheet reorders the pages of an item', async () => {
+  const { user, item } = await openStoredItem();
+  await pressButton('Edit item');
+
+  await selectMenuOption('Page 2', 'Move earlier');
+  await pressButton('Save');
+
+  await waitForStoredItems(user, [{ pageIds: [item.pageIds[1], item.pageIds[0]] }]);
 });

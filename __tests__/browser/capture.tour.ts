@@ -12,7 +12,7 @@ async function openList(preview, user) {
   await preview.pressRow(preview.t('capture.list.title'));
 }
 
-test('the list, an item, the year summary and deletion', async ({ preview }) => {
+test('the list, an item, the year summary and deletion', async ({ preview, page }) => {
   const { t } = preview;
   const user = await createTestUser();
   await seedSampleItems(user);
@@ -25,8 +25,9 @@ test('the list, an item, the year summary and deletion', async ({ preview }) => 
   await preview.pressRow('Cáritas del Valle');
   await preview.saveScreenshot('item-detail');
   await preview.pressButton(t('capture.pages.page', { pageNumber: 1 }));
-  await preview.pressButton(t('capture.pages.zoomIn'));
   await preview.saveScreenshot('item-page');
+  await page.mouse.dblclick(100, 250, { delay: 50 });
+  await preview.saveScreenshot('item-page-zoomed');
   await preview.goBack();
   await preview.pressButton(t('capture.detail.delete'));
   await preview.saveScreenshot('item-delete');
@@ -48,7 +49,9 @@ test('the empty list, the form and an offline save', async ({ preview, context }
   await openList(preview, await createTestUser());
   await preview.saveScreenshot('capture-list-empty');
   await preview.pressButton(t('capture.action'));
-  const pages = await Promise.all(['1', '2'].map((line) => renderSamplePage('Food Pantry', [line])));
+  const pages = await Promise.all(
+    ['1', '2'].map((line) => renderSamplePage('Food Pantry', [line])),
+  );
   await preview.chooseFiles(t('capture.pages.gallery'), pages.map(toJpegFile));
   await preview.enterText(t('capture.form.amount'), '250');
   await preview.pressButton(t('common.save'));
@@ -68,7 +71,9 @@ test('the empty list, the form and an offline save', async ({ preview, context }
 
 test('an imported PDF whose upload fails', async ({ preview, page }) => {
   const { t } = preview;
-  const json = { error: { code: 'storage_quota_exceeded', message: 'totalBytes exceeds the quota' } };
+  const json = {
+    error: { code: 'storage_quota_exceeded', message: 'totalBytes exceeds the quota' },
+  };
   await page.route(/\/pages\?/, (route) => route.fulfill({ status: 413, json }));
   await openList(preview, await createTestUser());
   await preview.pressButton(t('capture.action'));

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { ActionSheetIOS } from 'react-native';
+import { ActionSheetIOS, Platform } from 'react-native';
 
 import { createTestItem, createTestItemRepository } from '@/dev/seed/items';
 import { createTestUser } from '@/dev/seed/users';
@@ -51,8 +51,12 @@ export async function openStoredItem(
   return { app, user, item: items[0] };
 }
 
-/** Presses a button that opens the iOS action sheet, and selects `optionLabel` in it. */
+/** Presses a button that opens an action sheet, and selects `optionLabel` in it. */
 export async function selectMenuOption(buttonName, optionLabel) {
+  if (Platform.OS === 'android') {
+    await pressButton(buttonName);
+    return pressButton(optionLabel);
+  }
   const showSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
   await pressButton(buttonName);
   const [{ options }, onSelect] = showSheet.mock.lastCall;

@@ -6,6 +6,7 @@ import { z } from '@/domain/zod';
 import { CATEGORIES_BY_KIND, getDefaultCategory, getKnownCategory } from './categories';
 import {
   formatItemAmount,
+  getItemName,
   ITEM_KINDS,
   type ItemContent,
   type ItemFields,
@@ -37,6 +38,11 @@ export type ItemPrefill = Partial<
   Pick<ItemFields, 'kind' | 'payee' | 'date' | 'amountCents' | 'transactionId'>
 >;
 
+/** Sets both names, so that `name` survives a change of kind. */
+function createNameValues(name?: string | null): Pick<ItemFormValues, 'payee' | 'charityName'> {
+  return { payee: name ?? '', charityName: name ?? '' };
+}
+
 export function createItemFormValues(
   today: CalendarDate,
   prefill: ItemPrefill = {},
@@ -47,9 +53,7 @@ export function createItemFormValues(
     date,
     selectedTaxYear: null,
     amount: formatItemAmount(amountCents && Math.abs(amountCents)),
-    // Both names are set, so that the prefilled name survives a change of kind.
-    payee: prefill.payee ?? '',
-    charityName: prefill.payee ?? '',
+    ...createNameValues(prefill.payee),
     category: getDefaultCategory(kind),
     note: '',
     hasAcknowledgment: false,
@@ -65,8 +69,7 @@ export function toItemFormValues(item: ItemContent): ItemFormValues {
     date: item.date,
     selectedTaxYear: item.taxYear === getDefaultTaxYear(item) ? null : item.taxYear,
     amount: formatItemAmount(item.amountCents),
-    payee: item.payee ?? '',
-    charityName: item.charityName ?? '',
+    ...createNameValues(getItemName(item)),
     category: getKnownCategory(item),
     note: item.note ?? '',
     hasAcknowledgment: item.hasAcknowledgment,

@@ -77,3 +77,12 @@ test('an unchanged edit form gives the same content', () => {
 test("prefills the absolute value of a purchase's negative amount", () => {
   expect(createItemFormValues('2027-01-07', { amountCents: -1250 }).amount).toBe('12.50');
 });
+
+test('an edit that turns a donation into a receipt keeps the name', () => {
+  const values = toItemFormValues(toItemContent(donation));
+
+  expect(toItemContent({ ...values, kind: 'receipt' })).toMatchObject({
+    payee: 'Pantry',
+    charityName: null,
+  });
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addGalleryPages,
   openCaptureForm,
   openItemList,
   openStoredItem,
@@ -9,6 +10,7 @@ import {
 } from '@/__tests__/support/captureInteractions';
 import { enterText, pressButton } from '@/__tests__/support/interactions';
 import { restartSignedInApp } from '@/__tests__/support/renderApp';
+import { submitUnlockPassword, suspendApp } from '@/__tests__/support/sessionInteractions';
 import { createTestJpeg } from '@/__tests__/support/testJpeg';
 
 test('a draft survives process death while the camera is open', async () => {
@@ -57,4 +59,17 @@ test('the form is empty after the previous item was saved', async () => {
   await pressButton('Capture item');
 
   expect(await screen.findByText(/^Up to 5 photos/)).toBeOnTheScreen();
+});
+
+test('a draft survives a lock', async () => {
+  const { app, user } = await openCaptureForm();
+  await addGalleryPages(app, 2);
+  await enterText('Charity', 'Food Pantry');
+
+  await suspendApp(app, 16);
+  await submitUnlockPassword(user.password);
+  await pressButton('Capture item');
+
+  expect(await screen.findByDisplayValue('Food Pantry')).toBeOnTheScreen();
+  expect(screen.getByText('2 of 5 pages')).toBeOnTheScreen();
 });

@@ -21,7 +21,8 @@ export function renderSummaryHtml(summary: YearSummary, formatter: ItemFormatter
       subtotals.map(({ key, itemCount, amountCents }) => [
         key,
         t('summary.itemCount', { count: itemCount }),
-        formatMoney(amountCents),
+        // A form captured without an amount must not read as $0.00 of income.
+        amountCents > 0 ? formatMoney(amountCents) : '',
       ]),
     );
     return renderText('h2', title) + table;

@@ -18,15 +18,23 @@ export function calculateTotalsByKind(items: readonly CapturedItem[]): TotalsByK
   };
 }
 
-export function compareNewestFirst(first: CapturedItem, second: CapturedItem): number {
-  if (first.taxYear !== second.taxYear) return second.taxYear - first.taxYear;
-  if (first.date !== second.date) return first.date < second.date ? 1 : -1;
-  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? 1 : -1;
-  return 0;
+function compareDescending(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? 1 : -1;
+}
+
+/** Sorts the distinct dates, of which a year has few, so the cost is nearly linear in `items`. */
+export function sortNewestFirst(items: readonly CapturedItem[]): CapturedItem[] {
+  return [...groupBy(items, (item) => item.date)]
+    .sort(([firstDate], [secondDate]) => compareDescending(firstDate, secondDate))
+    .flatMap(([, dateItems]) =>
+      dateItems.sort((first, second) => compareDescending(first.createdAt, second.createdAt)),
+    );
 }
 
 /** Returns the groups and their items, newest first. */
 export function groupItemsByTaxYear(items: readonly CapturedItem[]): TaxYearGroup[] {
-  const itemsByYear = groupBy([...items].sort(compareNewestFirst), (item) => item.taxYear);
-  return [...itemsByYear].map(([taxYear, yearItems]) => ({ taxYear, items: yearItems }));
+  return [...groupBy(items, (item) => item.taxYear)]
+    .map(([taxYear, yearItems]) => ({ taxYear, items: sortNewestFirst(yearItems) }))
+    .sort((first, second) => second.taxYear - first.taxYear);
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/collections';
 
 import { type CapturedItem, formatItemAmount, getItemName, type ItemKind } from './item';
-import { compareNewestFirst } from './itemGroups';
+import { sortNewestFirst } from './itemGroups';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -45,7 +45,7 @@ export function buildItemIndex(
 export function groupItemsByName(
   items: readonly CapturedItem[],
 ): { name: string; items: CapturedItem[] }[] {
-  const namedItems = items.filter(getItemName).sort(compareNewestFirst);
+  const namedItems = sortNewestFirst(items.filter(getItemName));
   const groups = groupBy(namedItems, (item) => normalizeSearchText(getItemName(item) ?? ''));
   return [...groups.values()].map((group) => ({
     name: group.map(getItemName)[0] ?? '',

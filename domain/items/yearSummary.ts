@@ -3,7 +3,7 @@ import { groupBy, sumAmountCents } from '@/domain/collections';
 import { getKnownCategory, type ItemCategory } from './categories';
 import { lacksAcknowledgment, requiresForm8283 } from './donationRecords';
 import type { CapturedItem } from './item';
-import { calculateTotalsByKind, compareNewestFirst, type TotalsByKind } from './itemGroups';
+import { calculateTotalsByKind, sortNewestFirst, type TotalsByKind } from './itemGroups';
 import { groupItemsByName } from './itemSearch';
 
 export interface Subtotal<Key = string> {
@@ -37,9 +37,7 @@ function calculateCategorySubtotals(items: CapturedItem[]): Subtotal<ItemCategor
 }
 
 export function summarizeYear(allItems: readonly CapturedItem[], taxYear: number): YearSummary {
-  const items = allItems
-    .filter((item) => item.taxYear === taxYear)
-    .sort((first, second) => compareNewestFirst(second, first));
+  const items = sortNewestFirst(allItems.filter((item) => item.taxYear === taxYear)).reverse();
   const charityGroups = groupItemsByName(items.filter(({ kind }) => kind === 'donation'));
   return {
     taxYear,

@@ -1,4 +1,4 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 
 export interface ZipWriter {
   addFile(path: string, bytes: Uint8Array): Promise<void>;
@@ -6,7 +6,7 @@ export interface ZipWriter {
   close(): Promise<void>;
 }
 
-/** Streams an archive to `appendBytes`, holding one file at a time. JPEGs and PDFs need no deflate. */
+/** Streams an archive to `appendBytes`, holding one file at a time. */
 export function createZipWriter(appendBytes: (bytes: Uint8Array) => Promise<void>): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -20,7 +20,9 @@ export function createZipWriter(appendBytes: (bytes: Uint8Array) => Promise<void
 
   return {
     async addFile(path, bytes) {
-      const file = new ZipPassThrough(path);
+      // JPEGs and PDFs are already compressed, but streaming readers accept a trailing size
+      // descriptor only on a deflated entry.
+      const file = new ZipDeflate(path, { level: 0 });
       zip.add(file);
       file.push(bytes, true);
       await flushChunks();

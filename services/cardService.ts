@@ -5,6 +5,7 @@ import {
   transactionPageSchema,
   type TransactionQuery,
 } from '@/domain/card';
+import { type FeeSummary, feeSummarySchema } from '@/domain/cardFees';
 
 import type { ApiClient } from './apiClient';
 
@@ -18,4 +19,20 @@ export function fetchTransactionPage(
   query: TransactionQuery,
 ): Promise<TransactionPage> {
   return apiClient.requestJson({ path: '/card/transactions', query }, transactionPageSchema);
+}
+
+/** `since` is an ISO 8601 instant. */
+export function fetchFeeSummary(apiClient: ApiClient, since: string): Promise<FeeSummary> {
+  return apiClient.requestJson({ path: '/card/fees', query: { since } }, feeSummarySchema);
+}
+
+export async function updateCardLock(
+  apiClient: ApiClient,
+  isLocked: boolean,
+): Promise<CardAccount | null> {
+  const { account } = await apiClient.requestJson(
+    { method: 'PUT', path: '/card/lock', json: { isLocked } },
+    cardResponseSchema,
+  );
+  return account;
 }

@@ -1,3 +1,5 @@
+import { json } from 'node:stream/consumers';
+
 import { expectApiError, startTestApi, startTestServer } from '@/__tests__/support/testApi';
 import { buildTransactions } from '@/__tests__/support/testTransactions';
 import { createLinkedTestUser } from '@/dev/seed/customers';
@@ -9,6 +11,8 @@ const account = {
   last4: '1111',
   availableCents: 1,
   ledgerCents: 2,
+  isLocked: false,
+  supportPhone: '+18005550134',
   asOf: '2027-01-07T10:00:00-05:00',
 };
 
@@ -68,6 +72,44 @@ test('sends the secret, the page size and the encoded cursor to the processor', 
       authorization: 'Bearer secret',
     },
   ]);
+});
+
+test('sends the filters to the processor', async () => {
+  const queryStrings = [];
+  const client = await createClientWithProcessor((request, response) => {
+    queryStrings.push(request.url.split('?')[1]);
+    response.end(JSON.stringify({ transactions: [], nextCursor: null }));
+  });
+
+  await client.get('/card/transactions?type=deposit&status=pending&reference=RF%261');
+
+  expect(queryStrings).toEqual(['limit=30&type=deposit&status=pending&reference=RF%261']);
+});
+
+test('sends the lock state to the processor', async () => {
+  const requests = [];
+  const client = await createClientWithProcessor(async (request, response) => {
+    requests.push({ method: request.method, url: request.url, body: await json(request) });
+    response.end(JSON.stringify({ ...account, isLocked: true }));
+  });
+
+  await client.put('/card/lock', { isLocked: true });
+
+  expect(requests).toEqual([
+    {
+      method: 'PUT',
+      url: expect.stringMatching(/^\/accounts\/[\w-]+\/lock$/),
+      body: { isLocked: true },
+    },
+  ]);
+});
+
+test('returns 502 when the processor does not apply the lock', async () => {
+  const client = await createClientWithProcessor((_request, response) =>
+    response.end(JSON.stringify(account)),
+  );
+
+  expectApiError(await client.put('/card/lock', { isLocked: true }), 502, 'processor_unavailable');
 });
 
 test.each([

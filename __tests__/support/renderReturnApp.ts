@@ -11,9 +11,10 @@ export async function renderReturnApp({
   details = {},
   pdfBytes = createPdfBytes(),
   today = '2027-02-10',
+  transactions = [],
   ...overrides
 } = {}) {
-  const user = await createLinkedTestUser();
+  const user = await createLinkedTestUser({ transactions });
   await storeTestReturn(user.customerId, buildReturnDetails(details), pdfBytes);
   const clock = createFakeClock(`${today}T12:00:00-08:00`);
   return { user, app: await renderSignedInApp(user, { clock, ...overrides }) };

@@ -14,8 +14,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import { useDateFormatter } from '@/contexts/LanguageContext';
 import { type CalendarDate, toCalendarDate } from '@/domain/calendarDate';
-import type { CardTransaction } from '@/domain/card';
+import type { CardTransaction, TransactionType } from '@/domain/card';
 import { groupBy } from '@/domain/collections';
+import type { CapturedItem } from '@/domain/items/item';
+import { useItemsByTransactionId } from '@/hooks/card/useItemsByTransactionId';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RefreshProps } from '@/hooks/useRefresh';
 
@@ -23,15 +25,23 @@ import { TransactionRow } from './TransactionRow';
 
 type TransactionsQuery = UseInfiniteQueryResult<CardTransaction[]>;
 type Row =
-  { type: 'day'; date: CalendarDate } | { type: 'transaction'; transaction: CardTransaction };
+  | { type: 'day'; date: CalendarDate }
+  | { type: 'transaction'; transaction: CardTransaction; item: CapturedItem | undefined };
 
-function buildRows(transactions: CardTransaction[]): Row[] {
+function buildRows(
+  transactions: CardTransaction[],
+  itemsByTransactionId: Map<string, CapturedItem>,
+): Row[] {
   const transactionsByDate = groupBy(transactions, ({ postedAt }) =>
     toCalendarDate(new Date(postedAt)),
   );
   return [...transactionsByDate].flatMap(([date, dayTransactions]): Row[] => [
     { type: 'day', date },
-    ...dayTransactions.map((transaction): Row => ({ type: 'transaction', transaction })),
+    ...dayTransactions.map((transaction): Row => ({
+      type: 'transaction',
+      transaction,
+      item: itemsByTransactionId.get(transaction.id),
+    })),
   ]);
 }
 
@@ -43,7 +53,7 @@ function renderRow({ item: row }: { item: Row }): ReactElement {
   return row.type === 'day' ? (
     <DayHeader date={row.date} />
   ) : (
-    <TransactionRow transaction={row.transaction} />
+    <TransactionRow transaction={row.transaction} item={row.item} />
   );
 }
 
@@ -71,13 +81,25 @@ function NextPageFooter({ query }: { query: TransactionsQuery }): ReactElement {
 
 interface TransactionListProps {
   query: TransactionsQuery;
+  /** The filter that `query` applies. */
+  type: TransactionType | undefined;
   refresh: RefreshProps;
   header: ReactElement;
 }
 
-export function TransactionList({ query, refresh, header }: TransactionListProps): ReactElement {
+export function TransactionList({
+  query,
+  type,
+  refresh,
+  header,
+}: TransactionListProps): ReactElement {
   const { t } = useTranslation();
-  const rows = useMemo(() => buildRows(query.data ?? []), [query.data]);
+  const itemsByTransactionId = useItemsByTransactionId();
+  const rows = useMemo(
+    () => buildRows(query.data ?? [], itemsByTransactionId),
+    [query.data, itemsByTransactionId],
+  );
+  const emptyKey = type ? 'noMatches' : 'empty';
 
   function loadNextPage(): void {
     if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isError)
@@ -100,8 +122,8 @@ export function TransactionList({ query, refresh, header }: TransactionListProps
         query.data ? (
           <EmptyState
             icon="receipt"
-            title={t('card.transactions.empty.title')}
-            message={t('card.transactions.empty.message')}
+            title={t(`card.transactions.${emptyKey}.title`)}
+            message={t(`card.transactions.${emptyKey}.message`)}
           />
         ) : (
           <QueryFallback query={query} />

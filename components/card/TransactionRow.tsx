@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BadgeProps } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/constants/colors';
 import type { CardTransaction, TransactionType } from '@/domain/card';
+import type { CapturedItem } from '@/domain/items/item';
 import { formatSignedMoney } from '@/utils/formatMoney';
 
 export const APPEARANCE_BY_TRANSACTION_TYPE: Record<
@@ -19,9 +22,20 @@ export const APPEARANCE_BY_TRANSACTION_TYPE: Record<
   deposit: { icon: 'savings', tone: 'success' },
 };
 
-export function TransactionRow({ transaction }: { transaction: CardTransaction }): ReactElement {
+interface TransactionRowProps {
+  transaction: CardTransaction;
+  /** The captured item that documents `transaction`. */
+  item: CapturedItem | undefined;
+}
+
+export function TransactionRow({ transaction, item }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const badges: BadgeProps[] = [];
+  if (transaction.pending)
+    badges.push({ label: t('card.pending'), tone: 'warning', icon: 'schedule' });
+  if (item)
+    badges.push({ label: t(`card.record.saved.${item.kind}`), tone: 'success', icon: 'check' });
   return (
     <ListRow
       {...APPEARANCE_BY_TRANSACTION_TYPE[transaction.type]}
@@ -29,8 +43,16 @@ export function TransactionRow({ transaction }: { transaction: CardTransaction }
       subtitle={t(`card.types.${transaction.type}`)}
       value={formatSignedMoney(transaction.amountCents)}
       valueColor={transaction.amountCents > 0 ? 'success' : 'textPrimary'}
-      badges={
-        transaction.pending ? [{ label: t('card.pending'), tone: 'warning', icon: 'schedule' }] : []
+      badges={badges}
+      accessory={
+        item && (
+          <IconButton
+            icon="receipt-long"
+            color="primary"
+            label={t(`card.record.open.${item.kind}`)}
+            onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+          />
+        )
       }
       onPress={() => navigation.navigate('TransactionDetail', { transaction })}
     />

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import type { CardAccount } from '@/domain/card';
 import type { PaymentSourceType } from '@/domain/credit/payment';
@@ -19,6 +21,7 @@ interface SourceFieldsProps {
 
 export function SourceFields({ form, account }: SourceFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatBalance = useBalanceFormatter();
   const choices: Choice<PaymentSourceType>[] = [
     {
@@ -27,7 +30,7 @@ export function SourceFields({ form, account }: SourceFieldsProps): ReactElement
       description: t('credit.pay.bankCardDescription'),
     },
   ];
-  if (account) {
+  if (account && !account.isLocked) {
     choices.unshift({
       value: 'card',
       label: `${t('credit.sources.card')} •••• ${account.last4}`,
@@ -38,6 +41,7 @@ export function SourceFields({ form, account }: SourceFieldsProps): ReactElement
     <>
       <Field
         label={t('credit.pay.source')}
+        error={form.getError('source')}
         hint={account === undefined ? t('credit.pay.cardUnavailable') : undefined}
       >
         <ChoiceCards
@@ -47,6 +51,16 @@ export function SourceFields({ form, account }: SourceFieldsProps): ReactElement
           onChange={(source) => form.setValue('source', source)}
         />
       </Field>
+      {account?.isLocked && (
+        <Banner
+          tone="primary"
+          icon="lock"
+          message={t('credit.pay.cardLocked', { last4: account.last4 })}
+          actions={[
+            { label: t('card.details.open'), onPress: () => navigation.navigate('CardDetails') },
+          ]}
+        />
+      )}
       {form.values.source === 'bank_card' && <BankCardFields form={form} />}
     </>
   );

@@ -4,32 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceAmount } from '@/components/card/BalanceAmount';
+import { PillButton } from '@/components/card/PillButton';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
 import { useCardAccount } from '@/hooks/card/useCardAccount';
-
-function PillButton({
-  text,
-  label = text,
-  onPress,
-}: {
-  text: string;
-  label?: string;
-  onPress(): void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.pill}>
-      <AppText variant="label" color="onHeader">
-        {text}
-      </AppText>
-      <Icon name="chevron-right" size={20} color="onHeader" />
-    </Touchable>
-  );
-}
 
 /** The card's balance in Home's blue header. */
 export function CardTile(): ReactElement {
@@ -75,7 +54,10 @@ export function CardTile(): ReactElement {
       {account && (
         <PillButton
           text={`•••• ${account.last4}`}
-          label={t('card.endingIn', { last4: account.last4 })}
+          icon={account.isLocked ? 'lock' : undefined}
+          label={t(account.isLocked ? 'card.lockedEndingIn' : 'card.endingIn', {
+            last4: account.last4,
+          })}
           onPress={() => navigation.navigate('Tabs', { screen: 'Card' })}
         />
       )}
@@ -98,14 +80,6 @@ const useStyles = createStylesHook((colors) =>
       height: 32,
       marginVertical: 6,
       borderRadius: RADIUS.field,
-      backgroundColor: colors.headerInset,
-    },
-    pill: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: SPACING.md,
-      paddingRight: SPACING.xs,
-      borderRadius: RADIUS.full,
       backgroundColor: colors.headerInset,
     },
   }),

@@ -1,6 +1,11 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { cardAccountSchema, cardTransactionSchema, TRANSACTION_PAGE_SIZE } from '@/domain/card';
+import {
+  type CardAccount,
+  cardAccountSchema,
+  cardTransactionSchema,
+  TRANSACTION_PAGE_SIZE,
+} from '@/domain/card';
 import { getIsoDateTime } from '@/domain/clock';
 import type { CardProcessor } from '@/functions/src/card/cardProcessor';
 import type { FirebaseDependencies } from '@/functions/src/dependencies';
@@ -13,16 +18,26 @@ export function createFakeCardProcessor({ firestore, clock }: FirebaseDependenci
   const getAccountReference = (accountId: string): DocumentReference =>
     firestore.collection(FAKE_CARD_ACCOUNTS_PATH).doc(accountId);
 
+  async function getAccount(accountId: string): Promise<CardAccount> {
+    const account = (await getAccountReference(accountId).get()).data();
+    if (!account) throw createProcessorError(`accountId (${accountId}) is unknown`);
+    return cardAccountSchema.parse({ ...account, asOf: getIsoDateTime(clock) });
+  }
+
   return {
-    async getAccount(accountId) {
-      const account = (await getAccountReference(accountId).get()).data();
-      if (!account) throw createProcessorError(`accountId (${accountId}) is unknown`);
-      return cardAccountSchema.parse({ ...account, asOf: getIsoDateTime(clock) });
+    getAccount,
+
+    async setLock(accountId, isLocked) {
+      await getAccountReference(accountId).update({ isLocked });
+      return getAccount(accountId);
     },
 
-    async listTransactions(accountId, { cursor }) {
+    async listTransactions(accountId, { cursor, type, status, reference }) {
       const collection = getAccountReference(accountId).collection('transactions');
       let query = collection.orderBy('postedAt', 'desc').limit(TRANSACTION_PAGE_SIZE + 1);
+      if (type) query = query.where('type', '==', type);
+      if (status === 'pending') query = query.where('pending', '==', true);
+      if (reference) query = query.where('reference', '==', reference);
       if (cursor) query = query.startAt(await collection.doc(cursor).get());
       const { docs } = await query.get();
       return {

@@ -48,8 +48,9 @@ export function createFakePaymentProcessor({
     if (source.type === 'bank_card') return FAILURE_REASONS_BY_NONCE[source.nonce] ?? null;
 
     const account = firestore.collection(FAKE_CARD_ACCOUNTS_PATH).doc(source.accountId);
-    const availableCents: number = (await transaction.get(account)).get('availableCents');
-    if (availableCents < amountCents) return 'insufficient_funds';
+    const snapshot = await transaction.get(account);
+    if (snapshot.get('isLocked')) return 'card_declined';
+    if (snapshot.get('availableCents') < amountCents) return 'insufficient_funds';
     const debit = FieldValue.increment(-amountCents);
     transaction.update(account, { availableCents: debit, ledgerCents: debit });
     transaction.create(account.collection('transactions').doc(processorRef), {
@@ -60,6 +61,7 @@ export function createFakePaymentProcessor({
       amountCents: -amountCents,
       type: 'purchase',
       pending: false,
+      reference: null,
     } satisfies CardTransaction);
     return null;
   }

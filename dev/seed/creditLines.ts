@@ -66,9 +66,11 @@ export function seedPayment(
 /** Creates a linked user who has a credit line. */
 export async function createBorrower({
   availableCents,
+  isLocked,
   ...statement
-}: Partial<Statement> & Pick<CardOptions, 'availableCents'> = {}): Promise<LinkedTestUser> {
-  const user = await createLinkedTestUser({ availableCents });
+}: Partial<Statement> &
+  Pick<CardOptions, 'availableCents' | 'isLocked'> = {}): Promise<LinkedTestUser> {
+  const user = await createLinkedTestUser({ availableCents, isLocked });
   await seedStatement(user, statement);
   return user;
 }

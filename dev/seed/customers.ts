@@ -14,10 +14,13 @@ import {
 } from './seedClients';
 import { createTestUser, type TestUser, type TestUserOptions } from './users';
 
-export type SeedTransaction = Omit<CardTransaction, 'accountId'>;
+export type SeedTransaction = Omit<CardTransaction, 'accountId' | 'reference'> & {
+  reference?: string;
+};
 
 export interface CardOptions {
   availableCents?: number;
+  isLocked?: boolean;
   transactions?: SeedTransaction[];
 }
 
@@ -30,6 +33,7 @@ export type LinkedTestUser = TestUser & TestCustomer;
 
 async function createCardAccount({
   availableCents = 500_00,
+  isLocked = false,
   transactions = [],
 }: CardOptions): Promise<string> {
   const accountId = createUniqueId('account');
@@ -41,6 +45,8 @@ async function createCardAccount({
     last4: '4821',
     availableCents,
     ledgerCents,
+    isLocked,
+    supportPhone: '+18005550134',
   });
   for (const transaction of transactions) {
     batch.set(doc(account, 'transactions', transaction.id), { ...transaction, accountId });

@@ -3,6 +3,8 @@ import { DAY_MS, MINUTE_MS } from '@/domain/clock';
 
 import type { CardOptions, SeedTransaction } from './customers';
 import { createRandom } from './random';
+import { buildSampleCharge } from './sampleCardRecord';
+import { SAMPLE_REFUND_DEPOSIT } from './sampleReturns';
 
 const MERCHANTS = [
   { name: 'Larkfield Market', minimumCents: 18_00, maximumCents: 140_00 },
@@ -14,8 +16,38 @@ const MERCHANTS = [
   { name: 'Pennywise Goods', minimumCents: 12_00, maximumCents: 120_00 },
 ];
 
-/** Returns a year of activity that ends today. The balance never falls below zero. */
-export function generateCardActivity(): Required<CardOptions> {
+/** These add up to the refund deposit, so it leaves today's balance unchanged. */
+const REFUND_PURCHASES = [
+  { description: 'Elm Court Apartments', amountCents: -1_300_00 },
+  { description: 'Ridgeway Auto Repair', amountCents: -1_245_60 },
+  { description: 'Homestead Appliances', amountCents: -914_40 },
+];
+
+function buildRefundActivity(): SeedTransaction[] {
+  const depositMs = Date.parse(SAMPLE_REFUND_DEPOSIT.postedAt);
+  return [
+    {
+      ...SAMPLE_REFUND_DEPOSIT,
+      id: 'TX470000',
+      description: 'Federal tax refund',
+      type: 'deposit',
+      pending: false,
+    },
+    ...REFUND_PURCHASES.map((purchase, index): SeedTransaction => ({
+      ...purchase,
+      id: `TX${470_001 + index}`,
+      postedAt: new Date(depositMs + (index + 1) * DAY_MS).toISOString(),
+      type: 'purchase',
+      pending: false,
+    })),
+  ];
+}
+
+/**
+ * Returns last year's refund deposit and a year of activity that ends with `latestCharge`. The
+ * balance never falls below zero.
+ */
+export function generateCardActivity(latestCharge = buildSampleCharge()): CardOptions {
   const random = createRandom(2027);
   const transactions: SeedTransaction[] = [];
   let availableCents = 180_00;
@@ -29,9 +61,11 @@ export function generateCardActivity(): Required<CardOptions> {
     if (availableCents + amountCents < 0) return;
     availableCents += amountCents;
     const postedAtMs = Date.now() - daysAgo * DAY_MS - random.pickInteger(10, 400) * MINUTE_MS;
+    // Today's fee must fall in the current year, also early on January 1.
+    const earliestMs = daysAgo === 0 ? new Date().setHours(0, 0, 0, 0) : 0;
     transactions.push({
       id: `TX${480_000 + transactions.length}`,
-      postedAt: new Date(postedAtMs).toISOString(),
+      postedAt: new Date(Math.max(postedAtMs, earliestMs)).toISOString(),
       description,
       amountCents,
       type,
@@ -43,12 +77,15 @@ export function generateCardActivity(): Required<CardOptions> {
     if (daysAgo % 14 === 2) addTransaction(daysAgo, 'deposit', 'Harbor Foods payroll', 862_40);
     if (daysAgo % 45 === 9) addTransaction(daysAgo, 'reload', 'Cash reload', 100_00);
     if (daysAgo % 28 === 1) addTransaction(daysAgo, 'purchase', 'Elm Court Apartments', -650_00);
-    if (daysAgo % 30 === 4) {
+    if (daysAgo % 30 === 0) {
       addTransaction(daysAgo, 'atm', 'ATM at 5th and Main', -60_00);
       addTransaction(daysAgo, 'fee', 'Out-of-network ATM fee', -2_50);
     }
     const { name, minimumCents, maximumCents } = random.pickElement(MERCHANTS);
     addTransaction(daysAgo, 'purchase', name, -random.pickInteger(minimumCents, maximumCents));
   }
-  return { availableCents, transactions };
+  return {
+    availableCents: availableCents + latestCharge.amountCents,
+    transactions: [...buildRefundActivity(), ...transactions, latestCharge],
+  };
 }

@@ -65,6 +65,7 @@ export interface PaymentLimits {
   payableCents: number;
   /** The prepaid card's available balance. Undefined for a bank card. */
   availableCents?: number;
+  isCardLocked?: boolean;
 }
 
 /** Returns $1, or the whole of a smaller balance. */

@@ -25,7 +25,12 @@ export function validatePaymentValues(
   limits: PaymentLimits,
   today: CalendarDate,
 ): FieldErrors<PaymentValues> {
-  if (values.source === 'card') return { amount: validateAmountField(values.amount, limits) };
+  if (values.source === 'card') {
+    return {
+      amount: validateAmountField(values.amount, limits),
+      source: limits.isCardLocked ? 'payment_card_locked' : undefined,
+    };
+  }
   return {
     amount: validateAmountField(values.amount, { payableCents: limits.payableCents }),
     ...validateBankCard(values, today),

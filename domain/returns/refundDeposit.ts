@@ -7,8 +7,6 @@ type RefundAmounts = Pick<
   'refundCents' | 'preparationFeeCents' | 'advanceRepaymentCents'
 >;
 
-type ReferencedTransaction = CardTransaction & { reference?: string | null };
-
 export function getExpectedDepositCents({
   refundCents,
   preparationFeeCents,
@@ -20,7 +18,7 @@ export function getExpectedDepositCents({
 /** Matches by reference and never by amount, because a paycheck can equal the refund. */
 export function findRefundDeposit(
   { depositReference }: Pick<TaxReturn, 'depositReference'>,
-  transactions: readonly ReferencedTransaction[],
+  transactions: readonly CardTransaction[],
 ): CardTransaction | null {
   if (depositReference === null) return null;
   const deposit = transactions.find(

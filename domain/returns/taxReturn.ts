@@ -1,3 +1,4 @@
+import { MAX_REFERENCE_LENGTH } from '@/domain/card';
 import { amountCentsSchema } from '@/domain/money';
 import { createTextSchema, idSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
@@ -32,7 +33,7 @@ export const returnDetailsSchema = z.object({
   preparationFeeCents: z._default(amountCentsSchema, 0),
   advanceRepaymentCents: z._default(amountCentsSchema, 0),
   /** The `reference` of the card transaction that deposits the refund. */
-  depositReference: z._default(z.nullable(createTextSchema(128)), null),
+  depositReference: z._default(z.nullable(createTextSchema(MAX_REFERENCE_LENGTH)), null),
   hasEarnedIncomeCredit: z._default(z.boolean(), false),
   hasRefundableChildCredit: z._default(z.boolean(), false),
   officePhone: z._default(z.nullable(phoneSchema), null),

@@ -7,12 +7,13 @@ import { createPersistedKey } from '@/services/storage/queryPersistence';
 
 /** The prefix of every query that needs the cardholder role: the card and the credit line. */
 export const CARDHOLDER_QUERY_KEY = createPersistedKey('cardholder');
+export const CARD_ACCOUNT_QUERY_KEY = [...CARDHOLDER_QUERY_KEY, 'account'];
 
 /** `data` is null if the user has no linked card. */
 export function useCardAccount(): UseQueryResult<CardAccount | null> {
   const { apiClient } = useUserServices();
   return useQuery({
-    queryKey: [...CARDHOLDER_QUERY_KEY, 'account'],
+    queryKey: CARD_ACCOUNT_QUERY_KEY,
     queryFn: () => fetchCardAccount(apiClient),
   });
 }

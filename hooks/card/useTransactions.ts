@@ -1,26 +1,49 @@
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
 import { useUserServices } from '@/contexts/UserServicesContext';
-import type { CardTransaction, TransactionPage } from '@/domain/card';
+import {
+  type CardTransaction,
+  mergeTransactionPages,
+  type TransactionPage,
+  type TransactionQuery,
+} from '@/domain/card';
 import { fetchTransactionPage } from '@/services/cardService';
 
 import { CARDHOLDER_QUERY_KEY } from './useCardAccount';
 
-function flattenPages({ pages }: InfiniteData<TransactionPage>): CardTransaction[] {
-  return pages.flatMap((page) => page.transactions);
+interface Transactions {
+  query: UseInfiniteQueryResult<CardTransaction[]>;
+  /** Replaces the loaded pages with a new first page. They stay if the request fails. */
+  refetchFirstPage(): Promise<void>;
 }
 
-export function useTransactions(accountId: string): UseInfiniteQueryResult<CardTransaction[]> {
-  const { apiClient } = useUserServices();
-  return useInfiniteQuery({
-    queryKey: [...CARDHOLDER_QUERY_KEY, 'transactions', accountId],
-    queryFn: ({ pageParam }) => fetchTransactionPage(apiClient, { cursor: pageParam ?? undefined }),
+function selectTransactions({ pages }: InfiniteData<TransactionPage>): CardTransaction[] {
+  return mergeTransactionPages(pages);
+}
+
+export function useTransactions(
+  accountId: string,
+  filter: Pick<TransactionQuery, 'type' | 'status'> = {},
+): Transactions {
+  const { apiClient, queryClient } = useUserServices();
+  const options = infiniteQueryOptions({
+    queryKey: [...CARDHOLDER_QUERY_KEY, 'transactions', accountId, filter],
+    queryFn: ({ pageParam }) =>
+      fetchTransactionPage(apiClient, { ...filter, cursor: pageParam ?? undefined }),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    select: flattenPages,
   });
+  return {
+    query: useInfiniteQuery({ ...options, select: selectTransactions }),
+    async refetchFirstPage() {
+      // A running fetch of the next page would otherwise be reused as the refresh.
+      await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
+      await queryClient.infiniteQuery({ ...options, pages: 1, staleTime: 0 });
+    },
+  };
 }

@@ -64,7 +64,11 @@ export function usePaymentFlow(
   // The payment itself lowers the live limits, which must not flag the form behind the review.
   const limits =
     step.name === 'form'
-      ? { payableCents: getPayableCents(line), availableCents: account?.availableCents ?? 0 }
+      ? {
+          payableCents: getPayableCents(line),
+          availableCents: account?.availableCents ?? 0,
+          isCardLocked: account?.isLocked,
+        }
       : step.review.limits;
 
   async function prepareSource(
@@ -92,7 +96,7 @@ export function usePaymentFlow(
   }
 
   const form = useForm({
-    initialValues: createPaymentValues(account ? 'card' : 'bank_card'),
+    initialValues: createPaymentValues(account && !account.isLocked ? 'card' : 'bank_card'),
     validate: (values) => validatePaymentValues(values, limits, today),
     onSubmit: openReview,
   });

@@ -1,18 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BalancePanel } from '@/components/card/BalancePanel';
-import { NoCardLinked } from '@/components/card/NoCardLinked';
+import { CardFallback } from '@/components/card/CardFallback';
+import { TransactionFilter } from '@/components/card/TransactionFilter';
 import { TransactionList } from '@/components/card/TransactionList';
 import { FindLocationsRow } from '@/components/locations/FindLocationsRow';
 import { AsOfLabel } from '@/components/ui/AsOfLabel';
-import { QueryFallback } from '@/components/ui/QueryFallback';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { SectionTitle } from '@/components/ui/SectionHeader';
+import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import type { CardAccount } from '@/domain/card';
+import type { CardAccount, TransactionType } from '@/domain/card';
 import { useCardAccount } from '@/hooks/card/useCardAccount';
 import { useTransactions } from '@/hooks/card/useTransactions';
 import { useRefresh } from '@/hooks/useRefresh';
@@ -24,21 +23,20 @@ function LinkedCard({
   account: CardAccount;
   accountQuery: UseQueryResult;
 }): ReactElement {
-  const { t } = useTranslation();
-  const transactionsQuery = useTransactions(account.id);
-  const refresh = useRefresh(() =>
-    Promise.all([accountQuery.refetch(), transactionsQuery.refetch()]),
-  );
+  const [type, setType] = useState<TransactionType>();
+  const { query: transactionsQuery, refetchFirstPage } = useTransactions(account.id, { type });
+  const refresh = useRefresh(() => Promise.all([accountQuery.refetch(), refetchFirstPage()]));
   return (
     <TransactionList
       query={transactionsQuery}
+      type={type}
       refresh={refresh}
       header={
         <View style={styles.header}>
           <AsOfLabel query={transactionsQuery.isRefetchError ? transactionsQuery : accountQuery} />
           <BalancePanel account={account} />
           <FindLocationsRow />
-          <SectionTitle title={t('card.transactions.title')} />
+          <TransactionFilter type={type} onChange={setType} />
         </View>
       }
     />
@@ -48,16 +46,13 @@ function LinkedCard({
 export function CardScreen(): ReactElement {
   const { t } = useTranslation();
   const accountQuery = useCardAccount();
-  const refresh = useRefresh(accountQuery.refetch);
   const account = accountQuery.data;
   return (
     <Screen title={t('card.title')}>
       {account ? (
         <LinkedCard account={account} accountQuery={accountQuery} />
       ) : (
-        <ScrollContent refresh={refresh}>
-          {account === null ? <NoCardLinked /> : <QueryFallback query={accountQuery} />}
-        </ScrollContent>
+        <CardFallback query={accountQuery} />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TransactionRecordButton } from '@/components/card/TransactionRecordButton';
 import { APPEARANCE_BY_TRANSACTION_TYPE } from '@/components/card/TransactionRow';
 import { Banner } from '@/components/ui/Banner';
 import { DetailHeader } from '@/components/ui/DetailHeader';
@@ -8,6 +9,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Panel } from '@/components/ui/Panel';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { useDateFormatter } from '@/contexts/LanguageContext';
+import { isCardCharge } from '@/domain/transactionRecords';
 import type { MainScreenProps } from '@/navigation/types';
 import { formatSignedMoney } from '@/utils/formatMoney';
 
@@ -18,7 +20,10 @@ export function TransactionDetailScreen({
   const { formatDateTime } = useDateFormatter();
   const { transaction } = route.params;
   return (
-    <Screen title={t('card.detail.title')}>
+    <Screen
+      title={t('card.detail.title')}
+      footer={isCardCharge(transaction) && <TransactionRecordButton transaction={transaction} />}
+    >
       <ScrollContent>
         <DetailHeader
           {...APPEARANCE_BY_TRANSACTION_TYPE[transaction.type]}
@@ -37,6 +42,9 @@ export function TransactionDetailScreen({
             value={t(transaction.pending ? 'card.pending' : 'card.posted')}
           />
           <DetailRow label={t('card.detail.id')} value={transaction.id} />
+          {transaction.reference ? (
+            <DetailRow label={t('card.detail.reference')} value={transaction.reference} />
+          ) : null}
         </Panel>
       </ScrollContent>
     </Screen>

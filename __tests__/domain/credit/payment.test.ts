@@ -35,3 +35,11 @@ test.each([
 test.each(failureReasonSchema.options)('the failure reason %s has a translation', (reason) => {
   expect(buildTranslation('en').errors).toHaveProperty(`payment_${reason}`);
 });
+
+test('flags the prepaid card as the source while it is locked', () => {
+  const limits = { payableCents: 20000, availableCents: 500, isCardLocked: true };
+
+  const errors = validatePaymentValues(createPaymentValues('card'), limits, '2027-01-07');
+
+  expect(errors.source).toBe('payment_card_locked');
+});

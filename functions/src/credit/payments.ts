@@ -32,6 +32,7 @@ interface FundingSource {
   processorSource: ProcessorSource;
   last4: string;
   availableCents?: number;
+  isLocked?: boolean;
 }
 
 async function getCardholderCustomer(firestore: Firestore, userId: string): Promise<Customer> {
@@ -49,15 +50,21 @@ async function getFundingSource(
     return { processorSource: { type: 'bank_card', nonce: source.nonce }, last4: source.last4 };
   }
   if (!cardAccountId) throw new HttpError(404, 'card_not_linked', 'The customer has no card');
-  const { last4, availableCents } = await cardProcessor.getAccount(cardAccountId);
-  return { processorSource: { type: 'card', accountId: cardAccountId }, last4, availableCents };
+  const { last4, availableCents, isLocked } = await cardProcessor.getAccount(cardAccountId);
+  return {
+    processorSource: { type: 'card', accountId: cardAccountId },
+    last4,
+    availableCents,
+    isLocked,
+  };
 }
 
 function assertPayable(
   { statement, payments }: Ledger,
   { amountCents, expectedPayableCents }: PaymentRequest,
-  availableCents?: number,
+  { availableCents, isLocked }: FundingSource,
 ): void {
+  if (isLocked) throw new HttpError(409, 'payment_card_locked', 'source (card) is locked');
   const payableCents = getPayableCents(computeCreditLine(statement, payments));
   if (expectedPayableCents !== undefined && expectedPayableCents !== payableCents) {
     const message = `expectedPayableCents (${expectedPayableCents}) differs from payableCents (${payableCents})`;
@@ -86,7 +93,7 @@ export async function submitPayment(
     getIsoDateTime(clock),
   );
   const { ledger, isInserted } = await insertPayment(firestore, customer.id, payment, (current) =>
-    assertPayable(current, request, funding.availableCents),
+    assertPayable(current, request, funding),
   );
   const nextLedger = isInserted
     ? await chargePayment(dependencies, ledger, payment, funding.processorSource)

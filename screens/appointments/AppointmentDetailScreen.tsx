@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AddToCalendarButton } from '@/components/appointments/AddToCalendarButton';
 import { APPEARANCE_BY_APPOINTMENT_STATE } from '@/components/appointments/appointmentAppearance';
 import { ChangeAppointmentActions } from '@/components/appointments/ChangeAppointmentActions';
+import { DocumentChecklist } from '@/components/appointments/DocumentChecklist';
 import { OfficeContactRows } from '@/components/locations/OfficeContactRows';
 import { SampleBanner } from '@/components/locations/SampleBanner';
 import { AsOfLabel } from '@/components/ui/AsOfLabel';
@@ -14,6 +15,7 @@ import { Panel } from '@/components/ui/Panel';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { type Appointment, isUpcoming } from '@/domain/appointments/appointment';
+import { getFilingTaxYear } from '@/domain/appointments/missingDocuments';
 import { useAppointments } from '@/hooks/appointments/useAppointments';
 import { useOfficeTimeFormatter } from '@/hooks/locations/useOfficeTimeFormatter';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
@@ -50,6 +52,7 @@ function AppointmentSections({ appointment }: { appointment: Appointment }): Rea
         {note ? <DetailRow label={t('appointments.detail.note')} value={note} /> : null}
       </Panel>
       <OfficeContactRows office={office} />
+      {isAppointmentUpcoming && <DocumentChecklist taxYear={getFilingTaxYear(appointment)} />}
       {isAppointmentUpcoming && <ChangeAppointmentActions appointment={appointment} />}
     </>
   );

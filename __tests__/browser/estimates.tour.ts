@@ -4,6 +4,7 @@ import { createSampleUser } from '@/dev/seed/sampleUser';
 import { createTestUser } from '@/dev/seed/users';
 
 import { test } from './preview';
+import { scrollToText } from './scrollToText';
 
 /** What a keyboard leaves of a 320 x 568 screen. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 290 };
@@ -18,17 +19,6 @@ async function enterFields(preview, textsByName) {
   for (const [name, text] of Object.entries(textsByName)) {
     await preview.enterText(preview.t(`estimates.labels.${name}`), text);
   }
-}
-
-function scrollToText(page, text) {
-  return page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .first()
-    .evaluate((element) => {
-      element.style.scrollMarginTop = '40px';
-      element.scrollIntoView();
-    });
 }
 
 test('estimator form and result', async ({ preview, page }) => {

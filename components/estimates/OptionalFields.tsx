@@ -62,9 +62,9 @@ export function OptionalFields({ form }: { form: EstimateForm }): ReactElement {
           <OvertimeFields form={form} />
           <EstimateAmountField form={form} name="selfEmploymentIncome" />
           <EstimateAmountField form={form} name="socialSecurityBenefits" />
-          <DonationsField form={form} />
         </>
       )}
+      <DonationsField form={form} isSectionExpanded={isExpanded} />
     </Panel>
   );
 }

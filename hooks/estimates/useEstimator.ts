@@ -13,10 +13,21 @@ import { getDefaultTaxYear } from '@/domain/estimates/taxYears';
 import { useShowErrorToast } from '@/hooks/useShowErrorToast';
 import { useToday } from '@/hooks/useToday';
 import { formatEstimateForm } from '@/utils/formatEstimateForm';
+import { formatAmountInput } from '@/utils/formatMoney';
 
 import { useEstimateDraft } from './useEstimateDraft';
 import { type EstimateForm, useEstimateForm } from './useEstimateForm';
 import { useEstimateMutations, useSavedEstimates } from './useSavedEstimates';
+
+/** The form's initial values. A stored draft takes precedence over them. */
+export interface EstimatorOptions {
+  /** The saved estimate to reopen. */
+  estimate?: SavedEstimate;
+  /** The tax year of a new estimate. */
+  taxYear?: number;
+  /** Replaces the donations, as an unsaved change. */
+  cashDonationCents?: number;
+}
 
 interface Estimator {
   form: EstimateForm;
@@ -35,7 +46,11 @@ function areValuesEqual(first: EstimateFormValues, second: EstimateFormValues): 
 }
 
 /** Opens the form empty or from `estimate`, keeps a draft of its changes, and saves it. */
-export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
+export function useEstimator({
+  estimate,
+  taxYear,
+  cashDonationCents,
+}: EstimatorOptions = {}): Estimator {
   const { t } = useTranslation();
   const { haptics } = useDependencies().device;
   const showToast = useShowToast();
@@ -45,7 +60,9 @@ export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
   const today = useToday();
   const draft = useEstimateDraft(estimate?.id ?? null);
   const [baselineValues, setBaselineValues] = useState(() =>
-    estimate ? formatEstimateForm(estimate) : createEmptyEstimateForm(getDefaultTaxYear(today)),
+    estimate
+      ? formatEstimateForm(estimate)
+      : createEmptyEstimateForm(taxYear ?? getDefaultTaxYear(today)),
   );
   const [restoredValues, setRestoredValues] = useState(draft.readValues);
 
@@ -57,7 +74,8 @@ export function useEstimator(estimate: SavedEstimate | undefined): Estimator {
     showToast({ tone: 'success', message: t('estimates.form.savedMessage') });
   }
 
-  const form = useEstimateForm(restoredValues ?? baselineValues, (values) =>
+  const prefill = cashDonationCents ? { cashDonations: formatAmountInput(cashDonationCents) } : {};
+  const form = useEstimateForm(restoredValues ?? { ...baselineValues, ...prefill }, (values) =>
     saveValues(values).catch(showErrorToast),
   );
   const hasUnsavedChanges = !areValuesEqual(form.values, baselineValues);

@@ -1,10 +1,10 @@
-import type { SavedEstimate } from '@/domain/estimates/estimate';
+import type { EstimatorOptions } from '@/hooks/estimates/useEstimator';
 import type { ScreenMap } from '@/navigation/types';
 import { EstimatorScreen } from '@/screens/estimates/EstimatorScreen';
 import { SavedEstimatesScreen } from '@/screens/estimates/SavedEstimatesScreen';
 
 export type EstimateParamList = {
-  Estimator: { estimate: SavedEstimate } | undefined;
+  Estimator: EstimatorOptions | undefined;
   SavedEstimates: undefined;
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { YearExport } from '@/components/capture/YearExport';
 import { YearSummaryPanels } from '@/components/capture/YearSummaryPanels';
+import { DonationEffectPanel } from '@/components/estimates/DonationEffectPanel';
 import { AppText } from '@/components/ui/AppText';
 import { AsOfLabel } from '@/components/ui/AsOfLabel';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -44,6 +45,7 @@ export function YearSummaryScreen({
         {hasItems ? (
           <>
             <YearSummaryPanels summary={summary} />
+            <DonationEffectPanel summary={summary} />
             <AppText variant="secondary" color="textSecondary" align="center">
               {t('summary.export.description')}
             </AppText>

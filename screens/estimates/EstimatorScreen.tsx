@@ -19,8 +19,9 @@ export function EstimatorScreen({ route }: MainScreenProps<'Estimator'>): ReactE
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
   const estimate = route.params?.estimate;
-  const { form, isSaved, hasUnsavedChanges, isDraftRestored, discardChanges } =
-    useEstimator(estimate);
+  const { form, isSaved, hasUnsavedChanges, isDraftRestored, discardChanges } = useEstimator(
+    route.params,
+  );
   const exitConfirmation = useExitConfirmation(hasUnsavedChanges);
 
   return (

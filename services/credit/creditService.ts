@@ -48,6 +48,10 @@ export function isPaymentRefusal(error: unknown): boolean {
   return error instanceof AppError && REFUSAL_STATUSES.includes(error.details.status ?? 0);
 }
 
+export function getUnconfirmedPaymentsPath(userId: string): string {
+  return getUserPath(userId, 'payments');
+}
+
 /**
  * Holds each payment from before its request until the API's answer, across restarts and sign-outs.
  * A record has no nonce, and is never sent as a payment again.
@@ -56,5 +60,5 @@ export function createUnconfirmedPaymentStorage(
   store: KeyValueStore,
   userId: string,
 ): RecordStorage<CreditPayment> {
-  return createRecordStorage(store, getUserPath(userId, 'payments'), creditPaymentSchema);
+  return createRecordStorage(store, getUnconfirmedPaymentsPath(userId), creditPaymentSchema);
 }

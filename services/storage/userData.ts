@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '@/device/adapters';
+import { getUnconfirmedPaymentsPath } from '@/services/credit/creditService';
 
 import { getUserPath } from './userPath';
 
@@ -25,7 +26,7 @@ async function removeKeysAndFiles(
  */
 export async function discardUnsentData(device: UserStorage, userId: string): Promise<void> {
   const keys = await listUserKeys(device, userId);
-  const paymentPath = getUserPath(userId, 'unconfirmedPayments');
+  const paymentPath = getUnconfirmedPaymentsPath(userId);
   await removeKeysAndFiles(
     device,
     userId,

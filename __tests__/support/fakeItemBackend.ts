@@ -28,6 +28,8 @@ export function createFakeItemBackend() {
     storeItem: mergeItem,
     updateItemFields: mergeItem,
     listItems: async () => [...itemsById.values()],
+    findItem: async (itemId) => itemsById.get(itemId) ?? null,
+    readBytes: pages.readBytes,
     listPageIds: pages.listPageIds,
     delete: pages.delete,
     async put(itemId, bytes) {

@@ -2,6 +2,7 @@ import type { StoredItem } from '@/domain/items/item';
 import type { PageReference } from '@/domain/items/page';
 import { hasErrorCode } from '@/services/appError';
 
+import { mergeConcurrentPages } from './concurrentPages';
 import type { ItemRepository } from './itemRepository';
 import type { MediaStore } from './mediaStore';
 import type { PageFiles } from './pageFiles';
@@ -65,9 +66,16 @@ export async function sendEntry(
       else if (page.location === 'device') pageIds.push(await uploadPage(page, item.pageMimeType));
     }
     if (pageIds.length === 0) return updateItemFields(write);
-    await itemRepository.storeItem({ ...item, pageIds });
-    await deletePages(existingPageIds.filter((pageId) => !pageIds.includes(pageId)));
-    return { ...item, pageIds };
+
+    const mergedPageIds = await mergeConcurrentPages(
+      { mediaStore, itemRepository },
+      { ...item, pageIds },
+      [...write.basePageIds, ...Object.values(entry.pageIdsByFileName)],
+    );
+    throwIfCancelled();
+    await itemRepository.storeItem({ ...item, pageIds: mergedPageIds });
+    await deletePages(existingPageIds.filter((pageId) => !mergedPageIds.includes(pageId)));
+    return { ...item, pageIds: mergedPageIds };
   }
 
   async function deleteItem(): Promise<null> {

@@ -2,7 +2,9 @@ import {
   collection,
   doc,
   type Firestore,
+  getDoc,
   getDocs,
+  type QueryDocumentSnapshot,
   runTransaction,
   type Transaction,
 } from 'firebase/firestore/lite';
@@ -22,11 +24,16 @@ import { callFirebase } from '@/services/firebase';
 /** Every write is idempotent. A write to a deleted item rejects with the code `item_deleted`. */
 export interface ItemRepository {
   listItems(): Promise<StoredItem[]>;
+  findItem(itemId: string): Promise<StoredItem | null>;
   storeItem(item: StoredItem): Promise<void>;
   /** Leaves the stored item's pages as they are. */
   updateItemFields(item: ItemMetadata): Promise<void>;
   deleteItem(itemId: string): Promise<void>;
   deleteAllItems(): Promise<void>;
+}
+
+function toStoredItem(snapshot: QueryDocumentSnapshot): StoredItem {
+  return storedItemSchema.parse({ ...snapshot.data(), id: snapshot.id });
 }
 
 export function createItemRepository(
@@ -69,9 +76,12 @@ export function createItemRepository(
   return {
     async listItems() {
       const { docs } = await callFirebase(() => getDocs(items));
-      return docs.map((snapshot) =>
-        storedItemSchema.parse({ ...snapshot.data(), id: snapshot.id }),
-      );
+      return docs.map(toStoredItem);
+    },
+
+    async findItem(itemId) {
+      const snapshot = await callFirebase(() => getDoc(doc(items, itemId)));
+      return snapshot.exists() ? toStoredItem(snapshot) : null;
     },
 
     storeItem: ({ id, ...data }) => writeItem(id, data),

@@ -12,6 +12,8 @@ const itemWriteSchema = z.object({
   type: z.enum(['create', 'replace', 'updateFields']),
   item: itemMetadataSchema,
   pages: z.array(pageReferenceSchema),
+  /** The stored pages that the user saw before the edit. */
+  basePageIds: z.array(z.string()),
 });
 export type ItemWrite = z.infer<typeof itemWriteSchema>;
 

@@ -60,6 +60,7 @@ export async function loadUploadQueue(
     id: string,
     createdAt: string,
     content: ItemContent,
+    basePageIds: string[] = [],
   ): ItemWrite {
     // Parsing rejects a value that the queue could not load after a restart.
     const item = itemMetadataSchema.parse({
@@ -68,7 +69,7 @@ export async function loadUploadQueue(
       createdAt,
       updatedAt: getIsoDateTime(clock),
     });
-    return { type, item, pages: content.pages };
+    return { type, item, pages: content.pages, basePageIds };
   }
 
   return {
@@ -88,7 +89,10 @@ export async function loadUploadQueue(
         const hasUnsentPages = entry !== undefined && entry.change.type !== 'updateFields';
         const type =
           hasUnsentPages || !areSameServerPages(content.pages, pages) ? 'replace' : 'updateFields';
-        return createEntry(id, createWrite(type, id, createdAt, content), entry?.pageIdsByFileName);
+        const serverPages = pages.filter(({ location }) => location === 'server');
+        const basePageIds = entry?.change.basePageIds ?? serverPages.map((page) => page.id);
+        const write = createWrite(type, id, createdAt, content, basePageIds);
+        return createEntry(id, write, entry?.pageIdsByFileName);
       }),
 
     deleteItem: (itemId) => updateRecord(itemId, () => createEntry(itemId, { type: 'delete' })),

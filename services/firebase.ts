@@ -23,6 +23,7 @@ const APP_CODES_BY_FIREBASE_CODE: Record<string, string> = {
   'auth/too-many-requests': 'too_many_requests',
   'auth/network-request-failed': 'network',
   'auth/user-token-expired': 'unauthenticated',
+  'auth/invalid-refresh-token': 'unauthenticated',
   'auth/user-disabled': 'unauthenticated',
   // Firestore Lite reports a failed fetch as `unknown`.
   unknown: 'network',

@@ -5,16 +5,14 @@ import type { Form } from '@/hooks/useForm';
 
 import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 
-interface SubmitFooterProps {
+interface SubmitFooterProps extends Pick<ButtonProps, 'label' | 'variant' | 'isDisabled'> {
   form: Pick<Form<object>, 'submit' | 'submitError' | 'isSubmitting' | 'isSubmitBlocked'>;
-  label: string;
-  isDisabled?: boolean;
 }
 
 /** A form's submit button, with the reason why the last attempt did not succeed. */
-export function SubmitFooter({ form, label, isDisabled }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({ form, ...buttonProps }: SubmitFooterProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -24,12 +22,7 @@ export function SubmitFooter({ form, label, isDisabled }: SubmitFooterProps): Re
           {t('common.fixFields')}
         </AppText>
       )}
-      <Button
-        label={label}
-        onPress={form.submit}
-        isLoading={form.isSubmitting}
-        isDisabled={isDisabled}
-      />
+      <Button {...buttonProps} onPress={form.submit} isLoading={form.isSubmitting} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import express, { type Express, type RequestHandler, Router } from 'express';
 
+import { registerAccountRoutes } from './account/routes';
 import { registerAppointmentRoutes } from './appointments/routes';
 import { registerCardRoutes } from './card/routes';
 import { registerCreditRoutes } from './credit/routes';
@@ -18,6 +19,7 @@ import { registerSignInRoutes } from './signIn/routes';
 
 const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerSignInRoutes,
+  registerAccountRoutes,
   registerCustomerRoutes,
   registerCardRoutes,
   registerPageRoutes,

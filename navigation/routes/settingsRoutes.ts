@@ -1,5 +1,6 @@
 import type { ScreenMap } from '@/navigation/types';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { LinkAccountScreen } from '@/screens/settings/LinkAccountScreen';
 import { ProfileScreen } from '@/screens/settings/ProfileScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -9,6 +10,7 @@ export type SettingsParamList = {
   Profile: undefined;
   ChangePassword: undefined;
   LinkAccount: undefined;
+  DeleteAccount: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenMap<keyof SettingsParamList> = {
@@ -16,4 +18,5 @@ export const SETTINGS_SCREENS: ScreenMap<keyof SettingsParamList> = {
   Profile: ProfileScreen,
   ChangePassword: ChangePasswordScreen,
   LinkAccount: LinkAccountScreen,
+  DeleteAccount: DeleteAccountScreen,
 };

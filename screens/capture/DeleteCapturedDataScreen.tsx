@@ -2,18 +2,14 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionDialog } from '@/components/capture/DeletionDialog';
-import { YearExport } from '@/components/capture/YearExport';
-import { AppText } from '@/components/ui/AppText';
+import { ExportOffer } from '@/components/capture/ExportOffer';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DetailHeader } from '@/components/ui/DetailHeader';
-import { Panel } from '@/components/ui/Panel';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
-import { SectionTitle } from '@/components/ui/SectionHeader';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useUserServices } from '@/contexts/UserServicesContext';
-import { groupItemsByTaxYear } from '@/domain/items/itemGroups';
 import { useCapturedItems } from '@/hooks/capture/useCapturedItems';
 import { useFileExport } from '@/hooks/capture/useFileExport';
 import { useAction } from '@/hooks/useAction';
@@ -65,19 +61,7 @@ export function DeleteCapturedDataScreen({
             title={t('capture.deleteAll.count', { count: items.length })}
             message={t('capture.deleteAll.explanation')}
           />
-          {items.length > 0 && !deletion.isRunning && (
-            <Panel>
-              <SectionTitle title={t('capture.deleteAll.exportFirst')} />
-              <AppText variant="secondary" color="textSecondary">
-                {t('summary.export.description')}
-              </AppText>
-              <YearExport
-                variant="secondary"
-                taxYears={groupItemsByTaxYear(items).map(({ taxYear }) => taxYear)}
-                fileExport={fileExport}
-              />
-            </Panel>
-          )}
+          {!deletion.isRunning && <ExportOffer items={items} fileExport={fileExport} />}
         </ScrollContent>
       ) : (
         <QueryFallback query={query} />

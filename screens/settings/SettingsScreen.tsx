@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DataSection } from '@/components/settings/DataSection';
 import { LinkedCardSection } from '@/components/settings/LinkedCardSection';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
         <SecuritySection />
         <LinkedCardSection />
         <PreferencesSection />
+        <DataSection />
         <SignOutButton />
       </ScrollContent>
     </Screen>

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { LINK_CODE_ALPHABET, LINK_CODE_LENGTH, normalizeLinkCode } from '@/domain/accountLink';
 import { DAY_MS, HOUR_MS } from '@/domain/clock';
@@ -27,6 +27,10 @@ interface LinkCodeRecord {
 
 function getLinkCodes(firestore: Firestore): CollectionReference<LinkCodeRecord> {
   return firestore.collection('linkCodes') as CollectionReference<LinkCodeRecord>;
+}
+
+export function getLinkAttempts(firestore: Firestore, userId: string): DocumentReference {
+  return firestore.collection('linkAttempts').doc(userId);
 }
 
 function hashLinkCode(code: string): string {
@@ -117,7 +121,7 @@ export async function linkUser(
   // Outside the limiter, where a success would let a used code reset failureCount.
   if (await isRepeatedRequest(firestore, userId, code)) return;
   const limit = {
-    reference: firestore.collection('linkAttempts').doc(userId),
+    reference: getLinkAttempts(firestore, userId),
     clock,
     lockDurationMs: HOUR_MS,
     lockedErrorCode: 'link_locked',

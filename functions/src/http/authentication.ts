@@ -40,7 +40,10 @@ export function requireUser(auth: Auth): RequestHandler {
   return createTokenVerifier(auth, false);
 }
 
-/** Also asks Firebase Auth whether the token was revoked. For routes that move money or records. */
+/**
+ * Also asks Firebase Auth whether the token was revoked. For routes that move money or records, and
+ * for routes that create documents, which the unexpired token of a deleted account must not do.
+ */
 export function requireUnrevokedToken(auth: Auth): RequestHandler {
   return createTokenVerifier(auth, true);
 }

@@ -1,7 +1,7 @@
 import { pageIdSchema } from '@/domain/items/page';
 import { idSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
-import { getUserId } from '@/functions/src/http/authentication';
+import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
 import { getBinaryBody } from '@/functions/src/http/binaryBody';
 import { parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
@@ -12,7 +12,7 @@ const itemQuerySchema = z.object({ itemId: idSchema });
 const pageParamsSchema = z.object({ pageId: pageIdSchema });
 
 export const registerPageRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
-  userRouter.post('/pages', async (request, response) => {
+  userRouter.post('/pages', requireUnrevokedToken(dependencies.auth), async (request, response) => {
     const { itemId } = parseRequest(itemQuerySchema, request.query);
     const content = { bytes: getBinaryBody(request), mimeType: request.get('Content-Type') ?? '' };
     const pageId = await storePage(dependencies, getUserId(response), itemId, content);

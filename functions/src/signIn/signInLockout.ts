@@ -1,4 +1,5 @@
 import type { Auth } from 'firebase-admin/auth';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { MINUTE_MS } from '@/domain/clock';
 import { type Credentials, normalizeEmail, SIGN_IN_LOCKED_CODE } from '@/domain/credentials';
@@ -22,12 +23,16 @@ async function getPasswordResetTimeMs(auth: Auth, email: string): Promise<number
   return user?.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
 }
 
+export function getSignInAttempts(firestore: Firestore, email: string): DocumentReference {
+  return firestore.collection('signInAttempts').doc(computeSha256(normalizeEmail(email)));
+}
+
 async function getSignInLimit(
   { auth, firestore, clock }: FirebaseDependencies,
   email: string,
 ): Promise<AttemptLimit> {
   return {
-    reference: firestore.collection('signInAttempts').doc(computeSha256(normalizeEmail(email))),
+    reference: getSignInAttempts(firestore, email),
     clock,
     lockDurationMs: SIGN_IN_LOCK_DURATION_MS,
     lockedErrorCode: SIGN_IN_LOCKED_CODE,

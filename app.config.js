@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { ios: purposeStrings } = require('./locales/native/en.json');
 const { version } = require('./package.json');
 
@@ -6,6 +8,14 @@ const DARK_BRAND_COLOR = '#004A91';
 
 // Without this key, Android lists locations without a map.
 const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY?.trim();
+
+/** expo-notifications always adds the push entitlement, which local notifications do not need. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -40,6 +50,7 @@ module.exports = {
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CALENDAR',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -80,6 +91,9 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    // Mods run in reverse order, so this one precedes the plugin whose result it changes.
+    removePushEntitlement,
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: purposeStrings.NSFaceIDUsageDescription }],
     [
       'expo-splash-screen',

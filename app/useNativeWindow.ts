@@ -6,8 +6,8 @@ import { reportError } from '@/services/appError';
 
 /** Protects the window in the app switcher, and applies the chosen appearance to it. */
 export function useNativeWindow(): void {
-  const { screenPrivacy } = useDependencies().device;
+  const { nativeControls, screenPrivacy } = useDependencies().device;
   const { appearance } = usePreferences().preferences;
   useEffect(() => void screenPrivacy.protectAppSwitcher().catch(reportError), [screenPrivacy]);
-  useEffect(() => screenPrivacy.setAppearance(appearance), [screenPrivacy, appearance]);
+  useEffect(() => nativeControls.setAppearance(appearance), [nativeControls, appearance]);
 }

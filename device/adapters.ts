@@ -16,7 +16,9 @@ import { type Haptics, haptics } from './haptics';
 import { type KeyValueStore, keyValueStore } from './keyValueStore';
 import { type Linking, linking } from './linking';
 import { getLocationMap, type LocationMapProps } from './LocationMap';
+import { type NativeControls, nativeControls } from './nativeControls';
 import { createNetwork, type Network } from './network';
+import { createNotifications, type Notifications } from './notifications';
 import { createPageEncoder, type PageEncoder } from './pageEncoder';
 import { PdfView, type PdfViewProps } from './PdfView';
 import { type Printer, printer } from './printer';
@@ -37,7 +39,9 @@ export interface DeviceAdapters {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   linking: Linking;
+  nativeControls: NativeControls;
   network: Network;
+  notifications: Notifications;
   pageEncoder: PageEncoder;
   printer: Printer;
   screenPrivacy: ScreenPrivacy;
@@ -66,7 +70,9 @@ export function createDeviceAdapters(): DeviceAdapters {
     haptics,
     keyValueStore,
     linking,
+    nativeControls,
     network: createNetwork(),
+    notifications: createNotifications(),
     pageEncoder: createPageEncoder(consumeTemporaryFile),
     printer,
     screenPrivacy,

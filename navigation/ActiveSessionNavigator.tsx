@@ -2,6 +2,7 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { type ReactElement, useEffect } from 'react';
 
 import { PrivacyCover } from '@/components/auth/PrivacyCover';
+import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { ToastProvider } from '@/components/ui/Toast';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useBiometricMirror } from '@/hooks/auth/useBiometricMirror';
@@ -15,8 +16,8 @@ export function ActiveSessionNavigator({
 }: {
   isBiometricOfferOpen: boolean;
 }): ReactElement {
-  const { screenPrivacy } = useDependencies().device;
-  useEffect(() => () => screenPrivacy.dismissActionSheet(), [screenPrivacy]);
+  const { nativeControls } = useDependencies().device;
+  useEffect(() => () => nativeControls.dismissActionSheet(), [nativeControls]);
   useBiometricMirror();
   return (
     <>
@@ -25,6 +26,7 @@ export function ActiveSessionNavigator({
           {isBiometricOfferOpen ? <EnableBiometricsScreen /> : <MainNavigator />}
         </ToastProvider>
       </ActionSheetProvider>
+      {!isBiometricOfferOpen && <ReminderScheduler />}
       <PrivacyCover />
     </>
   );

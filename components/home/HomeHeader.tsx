@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -21,12 +20,11 @@ export function HomeHeader({ refresh }: { refresh: RefreshProps }): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { user } = useUserServices();
   const profile = useProfile().data;
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
+    <View style={styles.header}>
       {isFocused && <StatusBar style="light" />}
       <View style={styles.identity}>
         <Touchable
@@ -62,7 +60,7 @@ const useStyles = createStylesHook((colors) =>
     header: {
       gap: SPACING.lg,
       paddingHorizontal: SPACING.xl,
-      paddingBottom: SPACING.lg,
+      paddingVertical: SPACING.lg,
       backgroundColor: colors.headerBackground,
     },
     identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderSwitch } from '@/components/reminders/ReminderSwitch';
 import { Field } from '@/components/ui/Field';
 import { Panel } from '@/components/ui/Panel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -14,6 +15,7 @@ export function PreferencesSection(): ReactElement {
   const { preferences, updatePreferences } = usePreferences();
   return (
     <SettingsSection title={t('settings.preferences')}>
+      <ReminderSwitch />
       <Panel>
         <Field label={t('settings.language.title')}>
           <SegmentedControl

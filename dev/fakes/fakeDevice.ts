@@ -7,6 +7,7 @@ import { createFakeCaptureAdapters, type FakeCaptureAdapters } from './fakeCaptu
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
 import { createFakeLocationAdapters, type FakeLocationAdapters } from './fakeLocationAdapters';
+import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { FakePdfView } from './FakePdfView';
 import { createFakeSessionAdapters, type FakeSessionAdapters } from './fakeSessionAdapters';
 import { createFakeSharing, type FakeSharing } from './fakeSharing';
@@ -16,6 +17,7 @@ export type FakeDevice = DeviceAdapters &
   FakeCaptureAdapters &
   FakeLocationAdapters &
   FakeSessionAdapters & {
+    notifications: FakeNotifications;
     sharing: FakeSharing;
     appState: { setStatus(status: AppStateStatus): void };
     network: { setOnline(isOnline: boolean): void };
@@ -34,6 +36,7 @@ export function createFakeDevice(generateUuid: () => string): FakeDevice {
     ...createFakeCaptureAdapters(),
     ...createFakeLocationAdapters(),
     ...createFakeSessionAdapters(),
+    notifications: createFakeNotifications(),
     sharing: createFakeSharing(),
     PdfView: FakePdfView,
     appState: {

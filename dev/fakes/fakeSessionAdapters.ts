@@ -1,4 +1,5 @@
 import type { BiometricResult, Biometrics } from '@/device/biometrics';
+import type { NativeControls } from '@/device/nativeControls';
 import type { ScreenPrivacy } from '@/device/screenPrivacy';
 
 interface FakeBiometrics extends Biometrics {
@@ -10,11 +11,15 @@ interface FakeBiometrics extends Biometrics {
 
 interface FakeScreenPrivacy extends ScreenPrivacy {
   isAppSwitcherProtected: boolean;
+}
+
+interface FakeNativeControls extends NativeControls {
   appearance: string;
 }
 
 export interface FakeSessionAdapters {
   biometrics: FakeBiometrics;
+  nativeControls: FakeNativeControls;
   screenPrivacy: FakeScreenPrivacy;
 }
 
@@ -32,14 +37,16 @@ export function createFakeSessionAdapters(): FakeSessionAdapters {
   };
   const screenPrivacy: FakeScreenPrivacy = {
     isAppSwitcherProtected: false,
-    appearance: 'system',
     async protectAppSwitcher() {
       screenPrivacy.isAppSwitcherProtected = true;
     },
+  };
+  const nativeControls: FakeNativeControls = {
+    appearance: 'system',
     dismissActionSheet: () => undefined,
     setAppearance(appearance) {
-      screenPrivacy.appearance = appearance;
+      nativeControls.appearance = appearance;
     },
   };
-  return { biometrics, screenPrivacy };
+  return { biometrics, nativeControls, screenPrivacy };
 }

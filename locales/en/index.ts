@@ -7,6 +7,7 @@ import credit from './credit.json';
 import estimates from './estimates.json';
 import home from './home.json';
 import locations from './locations.json';
+import reminders from './reminders.json';
 import returns from './returns.json';
 import settings from './settings.json';
 import summary from './summary.json';
@@ -21,6 +22,7 @@ export const en = {
   estimates,
   home,
   locations,
+  reminders,
   returns,
   settings,
   summary,

@@ -1,6 +1,7 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import type { BiometricLabels } from '@/device/biometrics';
+import type { NotificationSchedule } from '@/device/notifications';
 import type { Credentials } from '@/domain/credentials';
 import { reportError } from '@/services/appError';
 import type { AppDependencies } from '@/services/dependencies';
@@ -33,7 +34,9 @@ export interface Session extends ReadonlyStore<SessionState> {
   unlockWithBiometrics(labels: BiometricLabels): Promise<void>;
   setBiometricEnabled(isBiometricEnabled: boolean): Promise<void>;
   closeBiometricOffer(): void;
-  /** Clears the caches and the biometric flag. Pending uploads stay for the user's next sign-in. */
+  /** Does nothing once `userId` has signed out, so no reminder outlives its session. */
+  replaceReminders(userId: string, schedule: NotificationSchedule): Promise<void>;
+  /** Clears the caches, reminders and biometric flag. Pending uploads stay for the next sign-in. */
   signOut(): Promise<void>;
   signOutAndDiscardUploads(userId: string): Promise<void>;
   /** Leaves nothing of `userId` on the device, even if the session has ended already. */
@@ -47,7 +50,8 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
   const { auth, clock, device } = dependencies;
   const storage = createSessionStorage(device);
   const store = createStore(INITIAL_SESSION_STATE);
-  // Everything that writes the stored session runs in this queue. A lock is synchronous.
+  // Everything that writes the stored session or the reminders runs in this queue.
+  // A lock is synchronous.
   const enqueueTask = createTaskQueue();
 
   function dispatchEvent(event: SessionEvent): void {
@@ -71,6 +75,7 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
     const services = getServices();
     if (!services) return;
     await storage.removeSession();
+    await device.notifications.removeAll().catch(reportError);
     await services.stop();
     await clearUserCaches(device, services.user.id).catch(reportError);
   }
@@ -101,6 +106,9 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
   if (storedSession) {
     const { user, isBiometricEnabled } = storedSession;
     dispatchEvent({ type: 'restored', services: await startServices(user), isBiometricEnabled });
+  } else {
+    // The process can end between the removal of a session and that of its reminders.
+    enqueueTask(() => device.notifications.removeAll()).catch(reportError);
   }
   const unsubscribers = [
     subscribeToSessionTimeout(device.appState, clock, () => dispatchEvent({ type: 'timedOut' })),
@@ -134,6 +142,11 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
       }),
 
     closeBiometricOffer: () => dispatchEvent({ type: 'biometricOfferClosed' }),
+
+    replaceReminders: (userId, schedule) =>
+      enqueueTask(async () => {
+        if (getServices()?.user.id === userId) await device.notifications.replaceSchedule(schedule);
+      }),
 
     signOut: () => enqueueTask(() => endSession({ isRevoked: false })),
 

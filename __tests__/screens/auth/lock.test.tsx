@@ -96,7 +96,7 @@ test('renders no name, e-mail, balance or toast while locked', async () => {
 
 test('dismisses the native action sheet when it locks', async () => {
   const app = await renderSignedInApp(await createTestUser());
-  const dismissActionSheet = jest.spyOn(app.device.screenPrivacy, 'dismissActionSheet');
+  const dismissActionSheet = jest.spyOn(app.device.nativeControls, 'dismissActionSheet');
 
   await suspendApp(app, 16);
 

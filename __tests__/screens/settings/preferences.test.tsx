@@ -30,5 +30,5 @@ test('applies a forced appearance to the screens and to native controls', async 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
     color: COLORS_BY_SCHEME.dark.textPrimary,
   });
-  expect(device.screenPrivacy.appearance).toBe('dark');
+  expect(device.nativeControls.appearance).toBe('dark');
 });

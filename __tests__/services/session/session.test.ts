@@ -1,14 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import { inMemoryPersistence } from 'firebase/auth';
-
-import { createTestDependencies } from '@/__tests__/support/testDependencies';
-import { createEmulatedFirebase } from '@/dev/emulatedFirebase';
-import { LOOPBACK_HOST } from '@/dev/emulatorSettings';
-import { createFakeDevice } from '@/dev/fakes/fakeDevice';
+import { restoreTestSession } from '@/__tests__/support/testSession';
 import { createTestUser } from '@/dev/seed/users';
 import { createUnconfirmedPaymentStorage } from '@/services/credit/creditService';
-import { restoreSession } from '@/services/session/session';
 import { getUserPath } from '@/services/storage/userPath';
 
 // The fake device's views import React Native, which does not load in Node.
@@ -17,11 +9,7 @@ jest.mock('react-native', () => ({}));
 /** Signs in a user who has a draft, a page file and an unconfirmed payment on the device. */
 async function setUpSession() {
   const user = await createTestUser();
-  const device = createFakeDevice(randomUUID);
-  const session = await restoreSession({
-    ...createTestDependencies(device),
-    ...createEmulatedFirebase(LOOPBACK_HOST, inMemoryPersistence, randomUUID()),
-  });
+  const { device, session } = await restoreTestSession();
   await session.signIn(user);
   await device.keyValueStore.setItem(getUserPath(user.id, 'draft'), '{}');
   await device.documentFiles.writeBytes(getUserPath(user.id, 'page.jpg'), new Uint8Array(1));

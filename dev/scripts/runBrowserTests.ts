@@ -6,7 +6,7 @@ async function runBrowserTests(): Promise<void> {
   await build(DEV_FUNCTIONS_BUILD_OPTIONS);
   process.exitCode = await runWithEmulators(
     ['auth', 'firestore', 'functions'],
-    'expo export --no-minify --platform web dev && playwright test',
+    '(cd dev && expo export --platform web --no-minify) && playwright test',
   );
 }
 

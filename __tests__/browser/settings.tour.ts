@@ -16,6 +16,9 @@ test('settings screens of a linked user', async ({ preview }) => {
   await preview.pressButton(t('settings.password.title'));
   await preview.saveScreenshot('settings-password');
   await preview.goBack();
+  await preview.pressButton(t('settings.deleteAccount.title'));
+  await preview.saveScreenshot('settings-delete-account');
+  await preview.goBack();
   await preview.pressButton(t('settings.card.unlink'));
   await preview.saveScreenshot('settings-unlink');
   await preview.pressButton(t('settings.unlink.confirm'));

@@ -17,6 +17,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   const { t } = useTranslation();
   const session = useSession();
   const state = useSessionState();
+  const signOutCause = state.status === 'signedOut' ? state.cause : null;
   const passwordInputRef = useRef<TextInput>(null);
   const form = useForm({
     initialValues: { email: '', password: '' },
@@ -36,9 +37,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         />
       }
     >
-      {state.status === 'signedOut' && state.isRevoked && (
-        <Banner tone="warning" message={t('auth.signIn.revoked')} />
+      {signOutCause === 'accountDeleted' && (
+        <Banner tone="success" message={t('settings.deleteAccount.done')} />
       )}
+      {signOutCause === 'revoked' && <Banner tone="warning" message={t('auth.signIn.revoked')} />}
       <EmailField
         {...form.getTextFieldProps('email')}
         returnKeyType="next"

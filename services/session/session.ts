@@ -21,6 +21,7 @@ import {
   reduceSessionState,
   type SessionEvent,
   type SessionState,
+  type SignOutCause,
 } from './sessionState';
 import { createSessionStorage } from './sessionStorage';
 import { subscribeToSessionTimeout } from './sessionTimeout';
@@ -66,7 +67,7 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
   function startServices(user: SessionUser): Promise<UserServices> {
     return startUserServices(dependencies, user, () => {
       enqueueTask(async () => {
-        if (getServices()?.user === user) await endSession({ isRevoked: true });
+        if (getServices()?.user === user) await endSession('revoked');
       }).catch(reportError);
     });
   }
@@ -83,23 +84,23 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
   async function startSession(user: SessionUser): Promise<void> {
     if (getServices()?.user.id === user.id) return dispatchEvent({ type: 'passwordAccepted' });
     await releaseCurrentUser();
-    dispatchEvent({ type: 'signedOut', isRevoked: false });
+    dispatchEvent({ type: 'signedOut', cause: null });
     await storage.writeSession({ user, isBiometricEnabled: false });
     dispatchEvent({ type: 'signedIn', services: await startServices(user) });
   }
 
-  async function endSession({ isRevoked }: { isRevoked: boolean }): Promise<void> {
+  async function endSession(cause: SignOutCause = null): Promise<void> {
     await releaseCurrentUser();
     // Not awaited: on a poor connection it waits up to 60 s for Firebase Auth to start.
     signOut(auth).catch(reportError);
-    dispatchEvent({ type: 'signedOut', isRevoked });
+    dispatchEvent({ type: 'signedOut', cause });
   }
 
   /** Firebase Auth drops a revoked user, and restores one that a previous install left. */
   async function reconcileFirebaseUser(): Promise<void> {
     const userId = getServices()?.user.id;
     if (auth.currentUser?.uid === userId) return;
-    await (userId ? endSession({ isRevoked: true }) : signOut(auth));
+    await (userId ? endSession('revoked') : signOut(auth));
   }
 
   const storedSession = await storage.readSession();
@@ -148,17 +149,17 @@ export async function restoreSession(dependencies: AppDependencies): Promise<Ses
         if (getServices()?.user.id === userId) await device.notifications.replaceSchedule(schedule);
       }),
 
-    signOut: () => enqueueTask(() => endSession({ isRevoked: false })),
+    signOut: () => enqueueTask(() => endSession()),
 
     signOutAndDiscardUploads: (userId) =>
       enqueueTask(async () => {
-        await endSession({ isRevoked: false });
+        await endSession();
         await discardUnsentData(device, userId);
       }),
 
     signOutAndEraseUser: (userId) =>
       enqueueTask(async () => {
-        await endSession({ isRevoked: false });
+        await endSession('accountDeleted');
         await eraseUserData(device, userId);
       }),
 

@@ -2,10 +2,12 @@ import type { BiometricResult } from '@/device/biometrics';
 import { MAX_BIOMETRIC_PROMPT_COUNT } from '@/domain/sessionLock';
 import type { UserServices } from '@/services/userServices';
 
+/** Why the previous session ended. Null after an ordinary sign-out. */
+export type SignOutCause = 'revoked' | 'accountDeleted' | null;
+
 export interface SignedOutState {
   status: 'signedOut';
-  /** True if the server ended the previous session. */
-  isRevoked: boolean;
+  cause: SignOutCause;
 }
 
 /** `services` keep running, so queued items upload behind the lock. */
@@ -36,9 +38,9 @@ export type SessionEvent =
   | { type: 'timedOut' }
   | { type: 'biometricFlagChanged'; isBiometricEnabled: boolean }
   | { type: 'biometricOfferClosed' }
-  | { type: 'signedOut'; isRevoked: boolean };
+  | { type: 'signedOut'; cause: SignOutCause };
 
-export const INITIAL_SESSION_STATE: SessionState = { status: 'signedOut', isRevoked: false };
+export const INITIAL_SESSION_STATE: SessionState = { status: 'signedOut', cause: null };
 
 function createLockedState(services: UserServices, isBiometricEnabled: boolean): LockedState {
   const isPasswordRequired = !isBiometricEnabled;
@@ -91,7 +93,7 @@ function reduceActiveState(state: ActiveState, event: SessionEvent): SessionStat
 
 /** The session's state machine. An event that does not apply to `state` leaves it unchanged. */
 export function reduceSessionState(state: SessionState, event: SessionEvent): SessionState {
-  if (event.type === 'signedOut') return { status: 'signedOut', isRevoked: event.isRevoked };
+  if (event.type === 'signedOut') return { status: 'signedOut', cause: event.cause };
   switch (state.status) {
     case 'signedOut':
       return reduceSignedOutState(state, event);

@@ -26,7 +26,7 @@ test('refuses sign-in after the account is deleted', async () => {
   const user = await createTestUser();
   await openDeleteAccount(user);
   await submitDeletion(user.password);
-  await screen.findByRole('heading', { name: 'Welcome' });
+  await screen.findByText('Your account was deleted.');
 
   await submitCredentials(user);
 

@@ -31,11 +31,11 @@ test('a success at the third prompt unlocks', () => {
 });
 
 test('a prompt that succeeds after a revocation does not sign in', () => {
-  const revocation = { type: 'signedOut', isRevoked: true };
+  const revocation = { type: 'signedOut', cause: 'revoked' };
 
   expect(reduceEvents(RESTORED, revocation, ...createPromptEvents('success'))).toEqual({
     status: 'signedOut',
-    isRevoked: true,
+    cause: 'revoked',
   });
 });
 

@@ -1,3 +1,4 @@
+import { TEST_CARD_NUMBERS } from '@/dev/fakeCardTokenizer';
 import { createTestCustomer, requestLinkCode } from '@/dev/seed/customers';
 import { generateCardActivity } from '@/dev/seed/sampleCardActivity';
 import { createSampleUser } from '@/dev/seed/sampleUser';
@@ -10,10 +11,16 @@ async function seedEmulators(): Promise<void> {
     displayName: 'Sam Carter',
   });
   const { customerId } = await createTestCustomer(generateCardActivity());
+  const cardLines = Object.entries(TEST_CARD_NUMBERS).map(
+    ([behavior, cardNumber]) => `  ${cardNumber}  ${behavior}`,
+  );
   console.log(`
 Test logins (password: ${TEST_PASSWORD})
   ${linkedUser.email}  linked, with a year of sample data
   ${unlinkedUser.email}    unlinked, no data; link code ${await requestLinkCode(customerId)}
+
+Test bank cards (any future expiry date, security code and ZIP code)
+${cardLines.join('\n')}
 `);
 }
 

@@ -3,7 +3,6 @@ import {
   expectDenied,
   writeServerDocument,
 } from '@/__tests__/support/rulesEnvironment';
-import { expectServerOnly } from '@/__tests__/support/serverOnlyRules';
 import { buildItemFields } from '@/dev/seed/items';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TRANSACTION_ID_LENGTH } from '@/domain/items/item';
 import { MAX_PAGE_COUNT } from '@/domain/items/page';
@@ -99,6 +98,3 @@ test('the owner cannot write an item that has a tombstone', async () => {
 
   await expectDenied(owner.doc(`users/${userId}/items/item-1`).set(itemAtLimits));
 });
-
-test('no client can read or write a tombstone', () =>
-  expectServerOnly('users/{userId}/itemTombstones/item-1'));

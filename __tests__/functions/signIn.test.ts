@@ -5,6 +5,7 @@ import { createUniqueId } from '@/dev/seed/seedClients';
 import { createTestUser } from '@/dev/seed/users';
 import { MINUTE_MS } from '@/domain/clock';
 import { createPasswordVerifier } from '@/functions/src/signIn/passwordVerifier';
+import { getSignInAttempts } from '@/functions/src/signIn/signInLockout';
 
 function postAttempt(api, { email, password }) {
   return api.anonymous.post('/sign-in-attempts', { email, password });
@@ -41,6 +42,14 @@ test('accepts the correct password 15 minutes after the lock', async () => {
   api.clock.advanceTime(15 * MINUTE_MS);
 
   expect((await postAttempt(api, user)).status).toBe(204);
+});
+
+test('marks the attempt record for deletion when the lock ends', async () => {
+  const { api, user } = await createLockedUser();
+
+  const record = await getSignInAttempts(api.dependencies.firestore, user.email).get();
+
+  expect(record.get('deleteAt').toMillis()).toBe(api.clock.getTimeMs() + 15 * MINUTE_MS);
 });
 
 test('applies the lock to every spelling of the e-mail', async () => {

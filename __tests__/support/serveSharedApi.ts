@@ -4,7 +4,9 @@ import { createFirebaseDependencies } from '@/functions/src/dependencies';
 
 import { startLoopbackServer } from './loopbackServer';
 
-const firebase = createFirebaseDependencies();
+// The tests provoke processor faults on purpose, so only unexpected errors are printed.
+const logger = { warn: () => undefined, error: console.error };
+const firebase = { ...createFirebaseDependencies(), logger };
 void startLoopbackServer(createApi({ ...firebase, ...createDevDependencies(firebase) })).then(
   ({ url }) => process.send(url),
 );

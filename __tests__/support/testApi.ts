@@ -4,6 +4,7 @@ import { createDevDependencies } from '@/dev/functions/devDependencies';
 import { createApi } from '@/functions/src/createApi';
 import { createFirebaseDependencies } from '@/functions/src/dependencies';
 
+import { createFunctionsHost } from './functionsHost';
 import { startLoopbackServer } from './loopbackServer';
 
 const servers = [];
@@ -39,15 +40,16 @@ export function createHttpClient(baseUrl, token?) {
     get: (path) => sendRequest('GET', path),
     post: (path, body?, contentType?) => sendRequest('POST', path, body, contentType),
     put: (path, body?, contentType?) => sendRequest('PUT', path, body, contentType),
-    delete: (path, body?) => sendRequest('DELETE', path, body),
+    delete: (path, body?, contentType?) => sendRequest('DELETE', path, body, contentType),
   };
 }
 
-/** Hosts the API in the test's process, with a fake clock. `overrides` replace dependencies. */
+/** Hosts the API in this process, with a fake clock and logger. `overrides` replace dependencies. */
 export async function startTestApi({ clock = createFakeClock(), ...overrides } = {}) {
-  const firebase = { ...createFirebaseDependencies(), clock };
+  const logger = { warn: jest.fn(), error: jest.fn() };
+  const firebase = { ...createFirebaseDependencies(), clock, logger };
   const dependencies = { ...firebase, ...createDevDependencies(firebase), ...overrides };
-  const url = await startTestServer(createApi(dependencies));
+  const url = await startTestServer(createFunctionsHost(createApi(dependencies)));
   return {
     url,
     clock,

@@ -1,4 +1,8 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import {
   type CardAccount,
@@ -7,11 +11,22 @@ import {
   TRANSACTION_PAGE_SIZE,
 } from '@/domain/card';
 import { getIsoDateTime } from '@/domain/clock';
+import { idSchema } from '@/domain/validation';
 import type { CardProcessor } from '@/functions/src/card/cardProcessor';
 import type { FirebaseDependencies } from '@/functions/src/dependencies';
 import { createProcessorError } from '@/functions/src/processors/processorClient';
 
 export const FAKE_CARD_ACCOUNTS_PATH = 'fakeCardAccounts';
+
+/** A cursor is the id of its page's first transaction. */
+async function getCursorSnapshot(
+  transactions: CollectionReference,
+  cursor: string,
+): Promise<DocumentSnapshot> {
+  const snapshot = idSchema.safeParse(cursor).success ? await transactions.doc(cursor).get() : null;
+  if (!snapshot?.exists) throw createProcessorError('cursor is unknown');
+  return snapshot;
+}
 
 /** Keeps its state in Firestore, because the Functions emulator runs several processes. */
 export function createFakeCardProcessor({ firestore, clock }: FirebaseDependencies): CardProcessor {
@@ -28,8 +43,9 @@ export function createFakeCardProcessor({ firestore, clock }: FirebaseDependenci
     getAccount,
 
     async setLock(accountId, isLocked) {
+      const account = await getAccount(accountId);
       await getAccountReference(accountId).update({ isLocked });
-      return getAccount(accountId);
+      return { ...account, isLocked };
     },
 
     async listTransactions(accountId, { cursor, type, status, reference }) {
@@ -38,7 +54,7 @@ export function createFakeCardProcessor({ firestore, clock }: FirebaseDependenci
       if (type) query = query.where('type', '==', type);
       if (status === 'pending') query = query.where('pending', '==', true);
       if (reference) query = query.where('reference', '==', reference);
-      if (cursor) query = query.startAt(await collection.doc(cursor).get());
+      if (cursor) query = query.startAt(await getCursorSnapshot(collection, cursor));
       const { docs } = await query.get();
       return {
         transactions: docs

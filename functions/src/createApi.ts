@@ -8,8 +8,9 @@ import { registerCustomerRoutes } from './customers/routes';
 import type { ServerDependencies } from './dependencies';
 import { registerEstimateRoutes } from './estimates/routes';
 import { requireBackOfficeKey, requireUser } from './http/authentication';
-import { sendErrorResponse } from './http/errorHandler';
+import { createErrorHandler } from './http/errorHandler';
 import { createNotFoundError } from './http/httpError';
+import { parseBody } from './http/requestBody';
 import type { RouteRegistrar, Routers } from './http/routers';
 import { registerItemRoutes } from './items/routes';
 import { registerLocationRoutes } from './locations/routes';
@@ -40,18 +41,20 @@ const rejectUnknownRoute: RequestHandler = (request) => {
   throw createNotFoundError('route', `${request.method} ${request.path}`);
 };
 
-export function createApi(dependencies: ServerDependencies): Express {
+export function createRouters(dependencies: ServerDependencies): Routers {
   const routers: Routers = {
     publicRouter: Router(),
     userRouter: Router(),
     backOfficeRouter: Router(),
   };
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(routers, dependencies);
+  return routers;
+}
 
+export function createApi(dependencies: ServerDependencies): Express {
+  const routers = createRouters(dependencies);
   const api = express().disable('x-powered-by').disable('etag');
-  api.use(setResponseHeaders);
-  // Cloud Functions parses the body first, so each route enforces its own size limits too.
-  api.use(express.json({ limit: '100kb' }), express.raw({ type: '*/*', limit: '10mb' }));
+  api.use(setResponseHeaders, parseBody);
   api.use(routers.publicRouter);
   api.use(
     '/back-office',
@@ -60,6 +63,6 @@ export function createApi(dependencies: ServerDependencies): Express {
     rejectUnknownRoute,
   );
   api.use(requireUser(dependencies.auth), routers.userRouter, rejectUnknownRoute);
-  api.use(sendErrorResponse);
+  api.use(createErrorHandler(dependencies.logger));
   return api;
 }

@@ -1,5 +1,5 @@
 import type { Express } from 'express';
-import { type HttpsFunction, onRequest } from 'firebase-functions/v2/https';
+import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/v2/https';
 import { beforeUserSignedIn, HttpsError } from 'firebase-functions/v2/identity';
 
 import { SIGN_IN_LOCKED_CODE } from '@/domain/credentials';
@@ -14,7 +14,7 @@ import { isSignInLocked } from './signIn/signInLockout';
 
 interface FunctionsOptions {
   /** Secret Manager secrets to expose to the `api` function as environment variables. */
-  secretNames: string[];
+  secrets?: HttpsOptions['secrets'];
   /** Runs on the first request, because settings and secrets are absent during deployment. */
   createExternalDependencies(firebase: FirebaseDependencies): ExternalDependencies;
 }
@@ -25,7 +25,7 @@ interface Functions {
 }
 
 export function createFunctions({
-  secretNames,
+  secrets = [],
   createExternalDependencies,
 }: FunctionsOptions): Functions {
   let expressApp: Express | undefined;
@@ -37,7 +37,7 @@ export function createFunctions({
 
   return {
     api: onRequest(
-      { secrets: secretNames, invoker: 'public', memory: '512MiB', timeoutSeconds: 300 },
+      { secrets, invoker: 'public', memory: '512MiB', timeoutSeconds: 300 },
       (request, response) => {
         expressApp ??= createExpressApp();
         expressApp(request, response);

@@ -1,6 +1,7 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { type Clock, systemClock } from '@/domain/clock';
 
@@ -11,12 +12,15 @@ import { type BlobStore, createFirestoreBlobStore } from './storage/blobStore';
 
 const ADMIN_APP_NAME = 'taxwren';
 
+export type Logger = Pick<typeof logger, 'warn' | 'error'>;
+
 /** What every environment builds in the same way. */
 export interface FirebaseDependencies {
   auth: Auth;
   firestore: Firestore;
   blobStore: BlobStore;
   clock: Clock;
+  logger: Logger;
 }
 
 /** What an entry point supplies. */
@@ -41,5 +45,6 @@ export function createFirebaseDependencies(): FirebaseDependencies {
     firestore,
     blobStore: createFirestoreBlobStore(firestore),
     clock: systemClock,
+    logger,
   };
 }

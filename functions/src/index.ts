@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { defineSecret, defineString } from 'firebase-functions/params';
+
 import { requireSetting } from '@/domain/settings';
 
 import { createHttpCardProcessor } from './card/cardProcessor';
@@ -7,26 +9,34 @@ import { createFunctions } from './createFunctions';
 import { createHttpPaymentProcessor } from './credit/paymentProcessor';
 import { createPasswordVerifier } from './signIn/passwordVerifier';
 
-function readSetting(name: string): string {
-  return requireSetting(name, process.env[name]);
+// `firebase deploy` asks for each of these that has no value.
+const webApiKey = defineString('WEB_API_KEY');
+const cardProcessorUrl = defineString('CARD_PROCESSOR_URL');
+const paymentProcessorUrl = defineString('PAYMENT_PROCESSOR_URL');
+const backOfficeKey = defineSecret('BACK_OFFICE_KEY');
+const cardProcessorSecret = defineSecret('CARD_PROCESSOR_SECRET');
+const paymentProcessorSecret = defineSecret('PAYMENT_PROCESSOR_SECRET');
+
+function readSetting(setting: { name: string; value(): string }): string {
+  return requireSetting(setting.name, setting.value());
 }
 
 export const { api, refuseLockedSignIn } = createFunctions({
-  secretNames: ['BACK_OFFICE_KEY', 'CARD_PROCESSOR_SECRET', 'PAYMENT_PROCESSOR_SECRET'],
+  secrets: [backOfficeKey, cardProcessorSecret, paymentProcessorSecret],
   createExternalDependencies: () => ({
-    backOfficeKey: readSetting('BACK_OFFICE_KEY'),
+    backOfficeKey: readSetting(backOfficeKey),
     dataDirectory: path.join(__dirname, '../data'),
     verifyPassword: createPasswordVerifier(
       'https://identitytoolkit.googleapis.com',
-      readSetting('WEB_API_KEY'),
+      readSetting(webApiKey),
     ),
     cardProcessor: createHttpCardProcessor({
-      baseUrl: readSetting('CARD_PROCESSOR_URL'),
-      secret: readSetting('CARD_PROCESSOR_SECRET'),
+      baseUrl: readSetting(cardProcessorUrl),
+      secret: readSetting(cardProcessorSecret),
     }),
     paymentProcessor: createHttpPaymentProcessor({
-      baseUrl: readSetting('PAYMENT_PROCESSOR_URL'),
-      secret: readSetting('PAYMENT_PROCESSOR_SECRET'),
+      baseUrl: readSetting(paymentProcessorUrl),
+      secret: readSetting(paymentProcessorSecret),
     }),
   }),
 });

@@ -39,14 +39,21 @@ test.each([
   expectApiError(await backOffice.get(`${listPath}?${query}`), 400, 'invalid_request');
 });
 
-test("returns 401 for a user's token", async () => {
-  const { client, listPath } = await startApiWithAppointment();
+test('returns 404 for the appointments of an unknown office', async () => {
+  const { backOffice } = await startOfficeApi();
 
   expectApiError(
-    await client.get(`/back-office${listPath}?${MONDAY_RANGE}`),
-    401,
-    'unauthenticated',
+    await backOffice.get(`/offices/unknown/appointments?${MONDAY_RANGE}`),
+    404,
+    'office_not_found',
   );
+});
+
+test('lists the appointments of an office that was removed from the directory', async () => {
+  const { listPath } = await startApiWithAppointment();
+  const { backOffice } = await startOfficeApi();
+
+  expect((await backOffice.get(`${listPath}?${MONDAY_RANGE}`)).body.appointments).toHaveLength(1);
 });
 
 test('completes an appointment that has started', async () => {

@@ -4,11 +4,9 @@ import { startCreditApi } from '@/__tests__/support/creditApi';
 import { FAKE_PAYMENT_DELAY_MS } from '@/dev/functions/fakePaymentProcessor';
 import { TEST_NONCES } from '@/dev/testNonces';
 import {
-  resolvePendingPayments,
+  hasPendingPayment,
   UNKNOWN_KEY_DEADLINE_MS,
 } from '@/functions/src/credit/paymentResolution';
-
-jest.mock('firebase-functions/logger');
 
 /** Stores a pending $50 payment whose `createPayment` call has not reached the processor. */
 async function startWithUndeliveredCharge() {
@@ -159,14 +157,9 @@ test('a recovery concurrent with its request reports a failure only if nothing i
 test.each([
   [TEST_NONCES.lostResponse, false],
   [TEST_NONCES.delayed, true],
-])(
-  'after a payment with %s, resolvePendingPayments reports %s',
-  async (nonce, hasPendingPayment) => {
-    const { api, user, postPayment } = await startCreditApi();
-    await postPayment({ nonce });
+])('after a payment with %s, hasPendingPayment returns %s', async (nonce, expectedResult) => {
+  const { api, user, postPayment } = await startCreditApi();
+  await postPayment({ nonce });
 
-    expect(await resolvePendingPayments(api.dependencies, user.customerId)).toEqual({
-      hasPendingPayment,
-    });
-  },
-);
+  expect(await hasPendingPayment(api.dependencies, user.customerId)).toBe(expectedResult);
+});

@@ -7,8 +7,6 @@ import { createTestCustomer } from '@/dev/seed/customers';
 import { TEST_NONCES } from '@/dev/testNonces';
 import { findLedger } from '@/functions/src/credit/ledgers';
 
-jest.mock('firebase-functions/logger');
-
 const issuedAt = '2027-01-01T09:00:00-05:00';
 
 test('a repeated statement does not undo a payment', async () => {

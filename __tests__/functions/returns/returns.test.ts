@@ -100,9 +100,9 @@ test.each([
   ['an unknown status', { statusHistory: buildStatusHistory('lost') }, 'statusHistory.0.status'],
   ['a rejection without a reason', { ...REJECTION_DETAILS, rejectReason: null }, 'rejectReason'],
   ['dollars in place of cents', { refundCents: 4200.5 }, 'refundCents'],
-  ['both a refund and tax owed', { owedCents: 1 }, 'owedCents (1)'],
-  ['a fee above the refund', { preparationFeeCents: 4_200_01 }, 'exceeds refundCents (420000)'],
-  ['a misspelled field', { preperationFeeCents: 240_00 }, 'unrecognized_keys'],
+  ['both a refund and tax owed', { owedCents: 1 }, 'both positive'],
+  ['a fee above the refund', { preparationFeeCents: 4_200_01 }, 'exceeds refundCents'],
+  ['a misspelled field', { preperationFeeCents: 240_00 }, 'preperationFeeCents'],
   ['a phone number with letters', { officePhone: '212-555-CALL' }, 'officePhone'],
   [
     'a sent refund of $0',

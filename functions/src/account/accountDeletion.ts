@@ -1,7 +1,7 @@
 import { deleteUserAppointments } from '@/functions/src/appointments/userAppointments';
-import { resolvePendingPayments } from '@/functions/src/credit/paymentResolution';
-import { findLinkedCustomer } from '@/functions/src/customers/customers';
-import { getLinkAttempts, revokeLink } from '@/functions/src/customers/linkCodes';
+import { hasPendingPayment } from '@/functions/src/credit/paymentResolution';
+import { findLinkedCustomer, unlinkUser } from '@/functions/src/customers/customers';
+import { getLinkAttempts } from '@/functions/src/customers/linkCodes';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 import { HttpError } from '@/functions/src/http/httpError';
 import { purgeUserItems } from '@/functions/src/items/itemDeletion';
@@ -19,7 +19,7 @@ export async function assertAccountDeletable(
 ): Promise<void> {
   await verifyCredentials(dependencies, { email: await getEmail(dependencies, userId), password });
   const customer = await findLinkedCustomer(dependencies.firestore, userId);
-  if (customer && (await resolvePendingPayments(dependencies, customer.id)).hasPendingPayment) {
+  if (customer && (await hasPendingPayment(dependencies, customer.id))) {
     throw new HttpError(
       409,
       'deletion_payment_pending',
@@ -40,8 +40,7 @@ export async function deleteAccount(
   const { auth, firestore } = dependencies;
   await assertAccountDeletable(dependencies, userId, password);
 
-  const customer = await findLinkedCustomer(firestore, userId);
-  if (customer) await revokeLink(firestore, customer.id);
+  await unlinkUser(firestore, userId);
   // Slot reservations and page chunks are outside users/{userId}, and are found through it.
   await deleteUserAppointments(firestore, userId);
   await purgeUserItems(dependencies, userId);

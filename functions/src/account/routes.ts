@@ -1,6 +1,6 @@
 import { credentialsSchema } from '@/domain/credentials';
 import { z } from '@/domain/zod';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
+import { getUserId } from '@/functions/src/http/authentication';
 import { parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
@@ -9,8 +9,6 @@ import { assertAccountDeletable, deleteAccount } from './accountDeletion';
 const deletionRequestSchema = z.pick(credentialsSchema, { password: true });
 
 export const registerAccountRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
-  userRouter.use('/account', requireUnrevokedToken(dependencies.auth));
-
   userRouter.post('/account/deletion-check', async (request, response) => {
     const { password } = parseRequest(deletionRequestSchema, request.body);
     await assertAccountDeletable(dependencies, getUserId(response), password);

@@ -4,6 +4,7 @@ import type { Profile } from '@/domain/profile';
 import { z } from '@/domain/zod';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 import { createNotFoundError, HttpError } from '@/functions/src/http/httpError';
+import { getOffice } from '@/functions/src/locations/locationDirectory';
 
 import {
   getAppointmentRecords,
@@ -57,6 +58,8 @@ export async function listOfficeAppointments(
     .where('start', '<', new Date(to).toISOString())
     .orderBy('start')
     .get();
+  // Throws for a mistyped officeId. An office that left the directory still lists its appointments.
+  if (docs.length === 0) getOffice(dependencies.dataDirectory, officeId);
   const appointments = await Promise.all(
     docs.map((document) => findOfficeAppointment(dependencies, document.data())),
   );

@@ -1,8 +1,6 @@
 import { appointmentDetailsSchema, bookingRequestSchema } from '@/domain/appointments/appointment';
-import { idSchema } from '@/domain/validation';
-import { z } from '@/domain/zod';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { parseRequest } from '@/functions/src/http/parseRequest';
+import { getUserId } from '@/functions/src/http/authentication';
+import { parseIdParameter, parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { bookAppointment } from './booking';
@@ -10,17 +8,12 @@ import { completeAppointment, listOfficeAppointments, timeRangeSchema } from './
 import { listSlots } from './slots';
 import { cancelAppointment, listUserAppointments, rescheduleAppointment } from './userAppointments';
 
-const officeParamsSchema = z.object({ officeId: idSchema });
-const appointmentParamsSchema = z.object({ appointmentId: idSchema });
-
 export const registerAppointmentRoutes: RouteRegistrar = (
   { userRouter, backOfficeRouter },
   dependencies,
 ) => {
-  const { auth } = dependencies;
-
   userRouter.get('/offices/:officeId/slots', async (request, response) => {
-    const { officeId } = parseRequest(officeParamsSchema, request.params);
+    const officeId = parseIdParameter(request, 'officeId');
     response.json({ officeId, slots: await listSlots(dependencies, officeId) });
   });
 
@@ -29,14 +22,14 @@ export const registerAppointmentRoutes: RouteRegistrar = (
   });
 
   // A deleted account's unexpired token must not reserve a slot that nobody can free.
-  userRouter.post('/appointments', requireUnrevokedToken(auth), async (request, response) => {
+  userRouter.post('/appointments', async (request, response) => {
     const booking = parseRequest(bookingRequestSchema, request.body);
     const result = await bookAppointment(dependencies, getUserId(response), booking);
     response.status(result.isCreated ? 201 : 200).json(result.appointment);
   });
 
   userRouter.put('/appointments/:appointmentId', async (request, response) => {
-    const { appointmentId } = parseRequest(appointmentParamsSchema, request.params);
+    const appointmentId = parseIdParameter(request, 'appointmentId');
     const details = parseRequest(appointmentDetailsSchema, request.body);
     response.json(
       await rescheduleAppointment(dependencies, getUserId(response), appointmentId, details),
@@ -44,12 +37,12 @@ export const registerAppointmentRoutes: RouteRegistrar = (
   });
 
   userRouter.post('/appointments/:appointmentId/cancel', async (request, response) => {
-    const { appointmentId } = parseRequest(appointmentParamsSchema, request.params);
+    const appointmentId = parseIdParameter(request, 'appointmentId');
     response.json(await cancelAppointment(dependencies, getUserId(response), appointmentId));
   });
 
   backOfficeRouter.get('/offices/:officeId/appointments', async (request, response) => {
-    const { officeId } = parseRequest(officeParamsSchema, request.params);
+    const officeId = parseIdParameter(request, 'officeId');
     const timeRange = parseRequest(timeRangeSchema, request.query);
     response.json({
       appointments: await listOfficeAppointments(dependencies, officeId, timeRange),
@@ -59,8 +52,8 @@ export const registerAppointmentRoutes: RouteRegistrar = (
   backOfficeRouter.post(
     '/offices/:officeId/appointments/:appointmentId/complete',
     async (request, response) => {
-      const { officeId } = parseRequest(officeParamsSchema, request.params);
-      const { appointmentId } = parseRequest(appointmentParamsSchema, request.params);
+      const officeId = parseIdParameter(request, 'officeId');
+      const appointmentId = parseIdParameter(request, 'appointmentId');
       await completeAppointment(dependencies, officeId, appointmentId);
       response.status(204).end();
     },

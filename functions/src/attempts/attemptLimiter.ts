@@ -25,6 +25,8 @@ interface AttemptRecord {
   lastFailureAtMs: number;
   /** Attempts in flight. They count against the limit, so parallel requests cannot exceed it. */
   reservations: { id: string; expiresAtMs: number }[];
+  /** The TTL policy in firestore.indexes.json deletes the document after this time. */
+  deleteAt?: Date;
 }
 
 const EMPTY_RECORD: AttemptRecord = { failureCount: 0, lastFailureAtMs: 0, reservations: [] };
@@ -47,7 +49,8 @@ function updateRecord(
 ): Promise<AttemptRecord> {
   return updateDocument<AttemptRecord>(limit.reference, (storedRecord = EMPTY_RECORD) => {
     const record = removeExpiredAttempts(storedRecord, limit);
-    return { ...record, ...getChanges(record) };
+    const deleteAt = new Date(limit.clock.getTimeMs() + limit.lockDurationMs);
+    return { ...record, ...getChanges(record), deleteAt };
   });
 }
 

@@ -1,14 +1,15 @@
 import {
   type CardAccount,
   cardAccountSchema,
+  cardTransactionSchema,
   TRANSACTION_PAGE_SIZE,
   type TransactionPage,
-  transactionPageSchema,
   type TransactionQuery,
+  transactionQuerySchema,
 } from '@/domain/card';
-import type { z } from '@/domain/zod';
+import { MAX_TRANSACTION_ID_LENGTH } from '@/domain/items/item';
+import { z } from '@/domain/zod';
 import {
-  createProcessorError,
   type ProcessorSettings,
   sendProcessorRequest,
 } from '@/functions/src/processors/processorClient';
@@ -20,44 +21,57 @@ export interface CardProcessor {
   listTransactions(accountId: string, query: TransactionQuery): Promise<TransactionPage>;
 }
 
+function getAccountPath(accountId: string): string {
+  return `/accounts/${encodeURIComponent(accountId)}`;
+}
+
+/** Refuses another account, so that a processor's fault cannot show one user another's balance. */
+function createAccountSchema(accountId: string): z.ZodMiniType<CardAccount> {
+  return z.extend(cardAccountSchema, { id: z.literal(accountId) });
+}
+
+/** Refuses another account's transactions, and an id or a cursor that the app could not send back. */
+function createPageSchema(accountId: string): z.ZodMiniType<TransactionPage> {
+  const transactionSchema = z.extend(cardTransactionSchema, {
+    id: z.string().check(z.minLength(1), z.maxLength(MAX_TRANSACTION_ID_LENGTH)),
+    accountId: z.literal(accountId),
+  });
+  const isValidCursor = (cursor: string): boolean =>
+    transactionQuerySchema.safeParse({ cursor }).success;
+  return z.object({
+    transactions: z.array(transactionSchema),
+    nextCursor: z.nullable(z.string().check(z.refine(isValidCursor))),
+  });
+}
+
 /** docs/integrations.md states the HTTP contract. */
 export function createHttpCardProcessor(settings: ProcessorSettings): CardProcessor {
-  async function requestAccountResource<Result>(
-    accountId: string,
-    subpath: string,
-    schema: z.ZodMiniType<Result>,
-    update?: { method: 'PUT'; body: unknown },
-  ): Promise<Result> {
-    const path = `/accounts/${encodeURIComponent(accountId)}${subpath}`;
-    const result = await sendProcessorRequest(settings, { path, schema, ...update });
-    if (result === null) throw createProcessorError(`accountId (${accountId}) is unknown`);
-    return result;
-  }
-
   return {
-    getAccount: (accountId) => requestAccountResource(accountId, '', cardAccountSchema),
+    getAccount: (accountId) =>
+      sendProcessorRequest(settings, {
+        path: getAccountPath(accountId),
+        schema: createAccountSchema(accountId),
+      }),
 
-    async setLock(accountId, isLocked) {
-      const account = await requestAccountResource(accountId, '/lock', cardAccountSchema, {
+    setLock: (accountId, isLocked) =>
+      sendProcessorRequest(settings, {
         method: 'PUT',
+        path: `${getAccountPath(accountId)}/lock`,
         body: { isLocked },
-      });
-      if (account.isLocked !== isLocked) {
-        throw createProcessorError(`isLocked (${isLocked}) was not applied`);
-      }
-      return account;
-    },
+        schema: createAccountSchema(accountId).check(
+          z.refine((account) => account.isLocked === isLocked, { path: ['isLocked'] }),
+        ),
+      }),
 
     listTransactions(accountId, query) {
       const parameters = new URLSearchParams({ limit: String(TRANSACTION_PAGE_SIZE) });
       for (const [name, value] of Object.entries(query)) {
         if (value) parameters.set(name, value);
       }
-      return requestAccountResource(
-        accountId,
-        `/transactions?${parameters}`,
-        transactionPageSchema,
-      );
+      return sendProcessorRequest(settings, {
+        path: `${getAccountPath(accountId)}/transactions?${parameters}`,
+        schema: createPageSchema(accountId),
+      });
     },
   };
 }

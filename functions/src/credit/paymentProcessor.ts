@@ -2,7 +2,6 @@ import { failureReasonSchema, type PaymentOutcome } from '@/domain/credit/paymen
 import { createTextSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
 import {
-  createProcessorError,
   type ProcessorSettings,
   sendProcessorRequest,
 } from '@/functions/src/processors/processorClient';
@@ -48,17 +47,15 @@ export function createHttpPaymentProcessor(settings: ProcessorSettings): Payment
         body: { lineId, amountCents, source, idempotencyKey, expiresAt },
         schema: z.object({ payment: processorPaymentSchema }),
       });
-      if (!result) throw createProcessorError('status 404');
       return toOutcome(result.payment);
     },
 
     async getPayment(idempotencyKey) {
+      // A gateway or a wrong baseUrl also answers 404, so only `payment: null` means an unknown key.
       const result = await sendProcessorRequest(settings, {
         path: `/payments?${new URLSearchParams({ idempotencyKey })}`,
         schema: z.object({ payment: z.nullable(processorPaymentSchema) }),
       });
-      // A gateway or a wrong baseUrl also answers 404, so only `payment: null` means an unknown key.
-      if (!result) throw createProcessorError('status 404');
       return result.payment && toOutcome(result.payment);
     },
   };

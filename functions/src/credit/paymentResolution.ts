@@ -1,6 +1,3 @@
-import type { Firestore } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
-
 import { MINUTE_MS } from '@/domain/clock';
 import {
   type CreditPayment,
@@ -19,8 +16,6 @@ export const CHARGE_LIFETIME_MS = 2 * MINUTE_MS;
 /** Exceeds CHARGE_LIFETIME_MS by a margin for clock skew, so no charge can follow the failure. */
 export const UNKNOWN_KEY_DEADLINE_MS = 5 * MINUTE_MS;
 
-type ResolutionDependencies = Pick<ServerDependencies, 'firestore' | 'clock' | 'paymentProcessor'>;
-
 /** The app chooses `paymentId`, so the prefix keeps two customers' keys distinct. */
 function getProcessorKey(customerId: string, paymentId: string): string {
   return `${customerId}:${paymentId}`;
@@ -36,7 +31,7 @@ function canApplyOutcome(payment: CreditPayment, outcome: PaymentOutcome): boole
 
 /** Stores the final outcome of `processorRequest`. Resolves to null if there is none yet. */
 async function storeOutcome(
-  firestore: Firestore,
+  { firestore, logger }: ServerDependencies,
   customerId: string,
   paymentId: string,
   processorRequest: Promise<PaymentOutcome | null>,
@@ -60,19 +55,25 @@ async function storeOutcome(
 
 /** The only caller of `createPayment`. `payment` must already be pending in `ledger`. */
 export async function chargePayment(
-  { firestore, paymentProcessor }: ResolutionDependencies,
+  dependencies: ServerDependencies,
   ledger: Ledger,
   { id, lineId, amountCents, createdAt }: CreditPayment,
   source: ProcessorSource,
 ): Promise<Ledger> {
   const key = getProcessorKey(ledger.customerId, id);
   const expiresAt = new Date(Date.parse(createdAt) + CHARGE_LIFETIME_MS).toISOString();
-  const request = paymentProcessor.createPayment(lineId, amountCents, source, key, expiresAt);
-  return (await storeOutcome(firestore, ledger.customerId, id, request)) ?? ledger;
+  const request = dependencies.paymentProcessor.createPayment(
+    lineId,
+    amountCents,
+    source,
+    key,
+    expiresAt,
+  );
+  return (await storeOutcome(dependencies, ledger.customerId, id, request)) ?? ledger;
 }
 
 async function fetchOutcome(
-  { clock, paymentProcessor }: ResolutionDependencies,
+  { clock, paymentProcessor }: ServerDependencies,
   customerId: string,
   payment: CreditPayment,
 ): Promise<PaymentOutcome | null> {
@@ -84,28 +85,27 @@ async function fetchOutcome(
 
 /** Asks the processor about each pending payment, and returns the updated ledger. Never charges. */
 export async function resolveLedger(
-  dependencies: ResolutionDependencies,
+  dependencies: ServerDependencies,
   ledger: Ledger,
 ): Promise<Ledger> {
-  const { firestore } = dependencies;
   const { customerId } = ledger;
   const pendingPayments = ledger.payments.filter(isPendingPayment);
   if (pendingPayments.length === 0) return ledger;
   await Promise.all(
     pendingPayments.map((payment) =>
       storeOutcome(
-        firestore,
+        dependencies,
         customerId,
         payment.id,
         fetchOutcome(dependencies, customerId, payment),
       ),
     ),
   );
-  return (await findLedger(firestore, customerId)) ?? ledger;
+  return (await findLedger(dependencies.firestore, customerId)) ?? ledger;
 }
 
 export async function findResolvedLedger(
-  dependencies: ResolutionDependencies,
+  dependencies: ServerDependencies,
   customerId: string,
 ): Promise<Ledger | null> {
   const ledger = await findLedger(dependencies.firestore, customerId);
@@ -113,10 +113,10 @@ export async function findResolvedLedger(
 }
 
 /** Resolves the customer's pending payments, and reports whether any is still pending. */
-export async function resolvePendingPayments(
-  dependencies: ResolutionDependencies,
+export async function hasPendingPayment(
+  dependencies: ServerDependencies,
   customerId: string,
-): Promise<{ hasPendingPayment: boolean }> {
+): Promise<boolean> {
   const ledger = await findResolvedLedger(dependencies, customerId);
-  return { hasPendingPayment: ledger?.payments.some(isPendingPayment) ?? false };
+  return ledger?.payments.some(isPendingPayment) ?? false;
 }

@@ -5,9 +5,8 @@ import {
   paymentRequestSchema,
 } from '@/domain/credit/payment';
 import { z } from '@/domain/zod';
-import { customerParamsSchema } from '@/functions/src/customers/routes';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { parseRequest } from '@/functions/src/http/parseRequest';
+import { getUserId } from '@/functions/src/http/authentication';
+import { parseIdParameter, parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { storeStatement } from './ledgers';
@@ -25,18 +24,18 @@ export const registerCreditRoutes: RouteRegistrar = (
   { userRouter, backOfficeRouter },
   dependencies,
 ) => {
-  const { auth, firestore } = dependencies;
+  const { firestore } = dependencies;
 
   userRouter.get('/credit', async (_request, response) => {
     response.json(await getCredit(dependencies, getUserId(response)));
   });
 
-  userRouter.post('/credit/payments', requireUnrevokedToken(auth), async (request, response) => {
+  userRouter.post('/credit/payments', async (request, response) => {
     const paymentRequest = parseRequest(paymentRequestSchema, request.body);
     response.json(await submitPayment(dependencies, getUserId(response), paymentRequest));
   });
 
-  userRouter.post('/credit/recoveries', requireUnrevokedToken(auth), async (request, response) => {
+  userRouter.post('/credit/recoveries', async (request, response) => {
     const details = parseRequest(paymentDetailsSchema, request.body);
     response.json(await recoverPayment(dependencies, getUserId(response), details));
   });
@@ -47,13 +46,13 @@ export const registerCreditRoutes: RouteRegistrar = (
   });
 
   backOfficeRouter.put('/customers/:customerId/credit-statement', async (request, response) => {
-    const { customerId } = parseRequest(customerParamsSchema, request.params);
+    const customerId = parseIdParameter(request, 'customerId');
     await storeStatement(firestore, customerId, parseRequest(statementSchema, request.body));
     response.status(204).end();
   });
 
   backOfficeRouter.get('/customers/:customerId/payments', async (request, response) => {
-    const { customerId } = parseRequest(customerParamsSchema, request.params);
+    const customerId = parseIdParameter(request, 'customerId');
     response.json({ payments: await listCustomerPayments(dependencies, customerId) });
   });
 };

@@ -6,7 +6,8 @@ import { z } from '@/domain/zod';
 import { createNotFoundError } from '@/functions/src/http/httpError';
 import { updateDocument } from '@/functions/src/storage/updateDocument';
 
-export const customerDetailsSchema = z.object({
+// Strict, because a misspelled cardAccountId would default to null and remove the card.
+export const customerDetailsSchema = z.strictObject({
   name: createTextSchema(120),
   cardAccountId: z._default(z.nullable(idSchema), null),
 });
@@ -61,12 +62,28 @@ export async function storeCustomer(
   }));
 }
 
-/** Removes the card and the credit line from the user's role. Returns the remaining role. */
-export function unlinkCard(firestore: Firestore, userId: string): Promise<Role | null> {
+/**
+ * Returns false if the user has no link. The transaction keeps it from replacing the link of another
+ * user who redeems the customer's code at the same time.
+ */
+function replaceLink(
+  firestore: Firestore,
+  userId: string,
+  link: Customer['link'],
+): Promise<boolean> {
   return firestore.runTransaction(async (transaction) => {
     const [customer] = (await transaction.get(createLinkedCustomerQuery(firestore, userId))).docs;
-    if (!customer) return null;
-    transaction.update(customer.ref, { link: { userId, role: 'taxpayer' } });
-    return 'taxpayer';
+    if (customer) transaction.update(customer.ref, { link });
+    return customer !== undefined;
   });
+}
+
+/** Removes the card and the credit line from the user's role. Returns the remaining role. */
+export async function unlinkCard(firestore: Firestore, userId: string): Promise<Role | null> {
+  return (await replaceLink(firestore, userId, { userId, role: 'taxpayer' })) ? 'taxpayer' : null;
+}
+
+/** Keeps an unused link code, which the office may have issued for the customer's next account. */
+export async function unlinkUser(firestore: Firestore, userId: string): Promise<void> {
+  await replaceLink(firestore, userId, null);
 }

@@ -1,14 +1,10 @@
 import { estimateInputSchema } from '@/domain/estimates/estimate';
 import { BUNDLED_TAX_PARAMETERS } from '@/domain/tax';
-import { idSchema } from '@/domain/validation';
-import { z } from '@/domain/zod';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { parseRequest } from '@/functions/src/http/parseRequest';
+import { getUserId } from '@/functions/src/http/authentication';
+import { parseIdParameter, parseRequest } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { deleteEstimate, listEstimates, storeEstimate } from './estimates';
-
-const estimateParamsSchema = z.object({ estimateId: idSchema });
 
 export const registerEstimateRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
   userRouter.get('/tax-parameters', (_request, response) => {
@@ -19,17 +15,13 @@ export const registerEstimateRoutes: RouteRegistrar = ({ userRouter }, dependenc
     response.json({ estimates: await listEstimates(dependencies, getUserId(response)) });
   });
 
-  userRouter.post(
-    '/estimates',
-    requireUnrevokedToken(dependencies.auth),
-    async (request, response) => {
-      const input = parseRequest(estimateInputSchema, request.body);
-      response.status(201).json(await storeEstimate(dependencies, getUserId(response), input));
-    },
-  );
+  userRouter.post('/estimates', async (request, response) => {
+    const input = parseRequest(estimateInputSchema, request.body);
+    response.status(201).json(await storeEstimate(dependencies, getUserId(response), input));
+  });
 
   userRouter.delete('/estimates/:estimateId', async (request, response) => {
-    const { estimateId } = parseRequest(estimateParamsSchema, request.params);
+    const estimateId = parseIdParameter(request, 'estimateId');
     await deleteEstimate(dependencies, getUserId(response), estimateId);
     response.status(204).end();
   });

@@ -7,13 +7,8 @@ import { computeSha256 } from '@/functions/src/storage/hash';
 
 import { HttpError } from './httpError';
 
-const REJECTED_TOKEN_CODES = [
-  'auth/argument-error',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/user-disabled',
-  'auth/user-not-found',
-];
+/** The POST routes that only read. */
+const READ_ONLY_POST_PATHS = ['/locations/search'];
 
 function getBearerToken(request: Request): string {
   const token = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
@@ -21,31 +16,28 @@ function getBearerToken(request: Request): string {
   return token;
 }
 
-function createTokenVerifier(auth: Auth, checkRevoked: boolean): RequestHandler {
+function isReadOnly({ method, path }: Request): boolean {
+  return method === 'GET' || READ_ONLY_POST_PATHS.includes(path);
+}
+
+/**
+ * Verifies the ID token's signature. Before a write it also asks Firebase Auth whether the token was
+ * revoked, so the unexpired token of a deleted account or a stolen phone changes nothing.
+ */
+export function requireUser(auth: Auth): RequestHandler {
   return async (request, response, next) => {
-    const { uid } = await auth
-      .verifyIdToken(getBearerToken(request), checkRevoked)
-      .catch(({ code }: { code: string }) => {
-        throw REJECTED_TOKEN_CODES.includes(code)
-          ? new HttpError(401, 'unauthenticated', `The ID token was rejected (${code})`)
-          : new HttpError(503, 'auth_unavailable', `ID token verification failed (${code})`);
-      });
-    response.locals.userId = uid;
+    const checkRevoked = !isReadOnly(request);
+    response.locals.userId = (await auth.verifyIdToken(getBearerToken(request), checkRevoked)).uid;
     next();
   };
 }
 
-/** Verifies the ID token's signature, which needs no request to Firebase Auth. */
-export function requireUser(auth: Auth): RequestHandler {
-  return createTokenVerifier(auth, false);
-}
-
-/**
- * Also asks Firebase Auth whether the token was revoked. For routes that move money or records, and
- * for routes that create documents, which the unexpired token of a deleted account must not do.
- */
+/** Adds the revocation check to a read. */
 export function requireUnrevokedToken(auth: Auth): RequestHandler {
-  return createTokenVerifier(auth, true);
+  return async (request, _response, next) => {
+    await auth.verifyIdToken(getBearerToken(request), true);
+    next();
+  };
 }
 
 /** Returns the user id that `requireUser` read from the ID token. */

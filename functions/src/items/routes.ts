@@ -1,29 +1,23 @@
-import { idSchema } from '@/domain/validation';
-import { z } from '@/domain/zod';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { parseRequest } from '@/functions/src/http/parseRequest';
+import { getUserId } from '@/functions/src/http/authentication';
+import { parseIdParameter } from '@/functions/src/http/parseRequest';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { deleteItem, deleteItemBatch } from './itemDeletion';
 import { isItemDeleted } from './tombstones';
 
-const itemParamsSchema = z.object({ itemId: idSchema });
-
 export const registerItemRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
-  const rejectRevokedToken = requireUnrevokedToken(dependencies.auth);
-
   userRouter.get('/items/:itemId/status', async (request, response) => {
-    const { itemId } = parseRequest(itemParamsSchema, request.params);
+    const itemId = parseIdParameter(request, 'itemId');
     response.json({ isDeleted: await isItemDeleted(dependencies, getUserId(response), itemId) });
   });
 
-  userRouter.delete('/items/:itemId', rejectRevokedToken, async (request, response) => {
-    const { itemId } = parseRequest(itemParamsSchema, request.params);
+  userRouter.delete('/items/:itemId', async (request, response) => {
+    const itemId = parseIdParameter(request, 'itemId');
     await deleteItem(dependencies, getUserId(response), itemId);
     response.status(204).end();
   });
 
-  userRouter.delete('/captured-data', rejectRevokedToken, async (_request, response) => {
+  userRouter.delete('/captured-data', async (_request, response) => {
     response.json({ deletedCount: await deleteItemBatch(dependencies, getUserId(response)) });
   });
 };

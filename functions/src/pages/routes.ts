@@ -1,9 +1,9 @@
 import { pageIdSchema } from '@/domain/items/page';
 import { idSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
-import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { getBinaryBody } from '@/functions/src/http/binaryBody';
+import { getUserId } from '@/functions/src/http/authentication';
 import { parseRequest } from '@/functions/src/http/parseRequest';
+import { getBinaryBody } from '@/functions/src/http/requestBody';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { deletePage, listPageIds, readPage, storePage } from './pages';
@@ -12,9 +12,10 @@ const itemQuerySchema = z.object({ itemId: idSchema });
 const pageParamsSchema = z.object({ pageId: pageIdSchema });
 
 export const registerPageRoutes: RouteRegistrar = ({ userRouter }, dependencies) => {
-  userRouter.post('/pages', requireUnrevokedToken(dependencies.auth), async (request, response) => {
+  userRouter.post('/pages', async (request, response) => {
     const { itemId } = parseRequest(itemQuerySchema, request.query);
-    const content = { bytes: getBinaryBody(request), mimeType: request.get('Content-Type') ?? '' };
+    // `is` returns the Content-Type in lower case, without its parameters.
+    const content = { bytes: getBinaryBody(request), mimeType: request.is('*/*') || '' };
     const pageId = await storePage(dependencies, getUserId(response), itemId, content);
     response.status(201).json({ pageId });
   });

@@ -23,23 +23,28 @@ export function createProcessorError(cause: string): HttpError {
   return new HttpError(502, 'processor_unavailable', `The processor request failed: ${cause}`);
 }
 
-/** Returns null for a 404. Throws a 502 for an outage, a timeout or an invalid response. */
+/** Reports only `name`, because `message` can quote the secret or the response body. */
+function throwProcessorError({ name }: Error): never {
+  throw createProcessorError(name);
+}
+
+/** Throws a 502 for an outage, a timeout, a status other than 2xx or an invalid response. */
 export async function sendProcessorRequest<Result>(
   { baseUrl, secret, timeoutMs = DEFAULT_TIMEOUT_MS }: ProcessorSettings,
   { method = 'GET', path, body, schema }: ProcessorRequest<Result>,
-): Promise<Result | null> {
-  try {
-    const response = await fetch(`${baseUrl}${path}`, {
-      method,
-      headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/json' },
-      body: body === undefined ? undefined : JSON.stringify(body),
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    if (response.status === 404) return null;
-    if (!response.ok) throw createProcessorError(`status ${response.status}`);
-    return schema.parse(await response.json());
-  } catch (error) {
-    // The message of a parse error can quote the response body, so only the name is reported.
-    throw error instanceof HttpError ? error : createProcessorError((error as Error).name);
-  }
+): Promise<Result> {
+  const response = await fetch(`${baseUrl.replace(/\/$/, '')}${path}`, {
+    method,
+    headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+    // A redirect would send a payment to another URL, or repeat it as a GET.
+    redirect: 'manual',
+    signal: AbortSignal.timeout(timeoutMs),
+  }).catch(throwProcessorError);
+  if (!response.ok) throw createProcessorError(`status ${response.status}`);
+
+  const result = schema.safeParse(await response.json().catch(throwProcessorError));
+  if (result.success) return result.data;
+  const fieldPath = result.error.issues[0]?.path.join('.');
+  throw createProcessorError(`${fieldPath || 'the response'} is invalid`);
 }

@@ -8,15 +8,7 @@ import { createNotFoundError, HttpError } from '@/functions/src/http/httpError';
 import { computeSha256 } from '@/functions/src/storage/hash';
 import { updateDocument } from '@/functions/src/storage/updateDocument';
 
-import {
-  getPdfBlobId,
-  getReturnRecord,
-  getReturnRecords,
-  type ReturnKey,
-  type ReturnRecord,
-} from './returnRecords';
-
-export const MAX_RETURN_PDF_BYTES = 10_000_000;
+import { getPdfBlobId, getReturnRecords, type ReturnKey, type ReturnRecord } from './returnRecords';
 
 /** Creates the return or replaces its details. Its PDF stays. */
 export async function storeReturn(
@@ -33,17 +25,18 @@ export async function storeReturn(
   }));
 }
 
-function assertValidPdf(bytes: Buffer): void {
-  if (bytes.length > MAX_RETURN_PDF_BYTES) {
-    throw new HttpError(
-      413,
-      'request_too_large',
-      `byteCount (${bytes.length}) exceeds ${MAX_RETURN_PDF_BYTES}`,
-    );
-  }
-  if (!hasPdfHeader(bytes)) {
-    throw new HttpError(415, 'invalid_request', 'The request body has no PDF header');
-  }
+/** Returns the record as it was before the update, or undefined if the return does not exist. */
+function replacePdfSha256(
+  firestore: Firestore,
+  { customerId, returnId }: ReturnKey,
+  pdfSha256: string,
+): Promise<ReturnRecord | undefined> {
+  const reference = getReturnRecords(firestore, customerId).doc(returnId);
+  return firestore.runTransaction(async (transaction) => {
+    const record = (await transaction.get(reference)).data();
+    if (record) transaction.update(reference, { pdfSha256 });
+    return record;
+  });
 }
 
 export async function storeReturnPdf(
@@ -51,18 +44,18 @@ export async function storeReturnPdf(
   key: ReturnKey,
   bytes: Buffer,
 ): Promise<void> {
-  assertValidPdf(bytes);
-  const previousSha256 = (await getReturnRecord(firestore, key)).pdfSha256;
+  if (!hasPdfHeader(bytes))
+    throw new HttpError(415, 'invalid_request', 'The body has no PDF header');
   const pdfSha256 = computeSha256(bytes);
   // The blob precedes the record, so an interrupted upload leaves the previous PDF readable.
   await blobStore.put(getPdfBlobId(key, pdfSha256), bytes);
-  const reference = getReturnRecords(firestore, key.customerId).doc(key.returnId);
-  await updateDocument<ReturnRecord>(reference, (record) => {
-    if (!record) throw createNotFoundError('returnId', key.returnId);
-    return { ...record, pdfSha256 };
-  });
-  if (previousSha256 && previousSha256 !== pdfSha256) {
-    await blobStore.delete(getPdfBlobId(key, previousSha256));
+  const previousRecord = await replacePdfSha256(firestore, key, pdfSha256);
+  if (!previousRecord) {
+    await blobStore.delete(getPdfBlobId(key, pdfSha256));
+    throw createNotFoundError('returnId', key.returnId);
+  }
+  if (previousRecord.pdfSha256 && previousRecord.pdfSha256 !== pdfSha256) {
+    await blobStore.delete(getPdfBlobId(key, previousRecord.pdfSha256));
   }
 }
 

@@ -7,14 +7,15 @@ import { parseRequest } from '@/functions/src/http/parseRequest';
 // Strict, because a misspelled fee field would default to 0 and overstate the deposit.
 const returnRequestSchema = z.strictObject(returnDetailsSchema.shape);
 
+/** Names no amount, because a caller may log the message. */
 function describeInconsistency(details: ReturnDetails): string | undefined {
-  const { refundCents, owedCents, preparationFeeCents, advanceRepaymentCents } = details;
+  const { refundCents, owedCents } = details;
   const status = details.statusHistory.at(-1)?.status;
   if (refundCents > 0 && owedCents > 0) {
-    return `refundCents (${refundCents}) and owedCents (${owedCents}) are both positive`;
+    return 'refundCents and owedCents are both positive';
   }
   if (getExpectedDepositCents(details) < 0) {
-    return `preparationFeeCents (${preparationFeeCents}) plus advanceRepaymentCents (${advanceRepaymentCents}) exceeds refundCents (${refundCents})`;
+    return 'preparationFeeCents plus advanceRepaymentCents exceeds refundCents';
   }
   if (status === 'refund_sent' && refundCents === 0) {
     return 'The status refund_sent requires a positive refundCents';

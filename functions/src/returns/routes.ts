@@ -2,8 +2,8 @@ import { PDF_MIME_TYPE } from '@/domain/items/page';
 import { idSchema } from '@/domain/validation';
 import { z } from '@/domain/zod';
 import { getUserId, requireUnrevokedToken } from '@/functions/src/http/authentication';
-import { getBinaryBody } from '@/functions/src/http/binaryBody';
-import { parseRequest } from '@/functions/src/http/parseRequest';
+import { parseIdParameter, parseRequest } from '@/functions/src/http/parseRequest';
+import { getBinaryBody } from '@/functions/src/http/requestBody';
 import type { RouteRegistrar } from '@/functions/src/http/routers';
 
 import { deleteReturn, storeReturn, storeReturnPdf } from './officeReturns';
@@ -12,7 +12,6 @@ import { listReturns, readReturn, readReturnPdf } from './userReturns';
 
 const OFFICE_RETURN_PATH = '/customers/:customerId/returns/:returnId';
 
-const returnParamsSchema = z.object({ returnId: idSchema });
 const returnKeySchema = z.object({ customerId: idSchema, returnId: idSchema });
 
 export const registerReturnRoutes: RouteRegistrar = (
@@ -26,7 +25,7 @@ export const registerReturnRoutes: RouteRegistrar = (
   });
 
   userRouter.get('/returns/:returnId', async (request, response) => {
-    const { returnId } = parseRequest(returnParamsSchema, request.params);
+    const returnId = parseIdParameter(request, 'returnId');
     response.json(await readReturn(firestore, getUserId(response), returnId));
   });
 
@@ -34,7 +33,7 @@ export const registerReturnRoutes: RouteRegistrar = (
     '/returns/:returnId/pdf',
     requireUnrevokedToken(auth),
     async (request, response) => {
-      const { returnId } = parseRequest(returnParamsSchema, request.params);
+      const returnId = parseIdParameter(request, 'returnId');
       const bytes = await readReturnPdf(dependencies, getUserId(response), returnId);
       response.type(PDF_MIME_TYPE).send(bytes);
     },

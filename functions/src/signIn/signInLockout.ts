@@ -16,9 +16,9 @@ const SIGN_IN_LOCK_DURATION_MS = 15 * MINUTE_MS;
 
 /** A password reset advances `tokensValidAfterTime`. Returns 0 for an unknown `email`. */
 async function getPasswordResetTimeMs(auth: Auth, email: string): Promise<number> {
-  const user = await auth.getUserByEmail(email).catch(({ code }: { code: string }) => {
-    if (code === 'auth/user-not-found' || code === 'auth/invalid-email') return null;
-    throw new HttpError(503, 'auth_unavailable', `The user lookup failed (${code})`);
+  const user = await auth.getUserByEmail(email).catch((error: { code: string }) => {
+    if (error.code === 'auth/user-not-found' || error.code === 'auth/invalid-email') return null;
+    throw error;
   });
   return user?.tokensValidAfterTime ? Date.parse(user.tokensValidAfterTime) : 0;
 }

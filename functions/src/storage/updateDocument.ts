@@ -6,10 +6,11 @@ const MAX_ATTEMPT_COUNT = 50;
 const CONFLICT_CODES = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
   GrpcStatus.ABORTED,
 ];
 
-export function isWriteConflict(error: unknown): boolean {
+function isWriteConflict(error: unknown): boolean {
   return CONFLICT_CODES.includes((error as { code: GrpcStatus }).code);
 }
 

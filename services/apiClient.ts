@@ -87,7 +87,9 @@ export function createApiClient({
     // With a wrong device clock, Firebase Auth keeps using an ID token that has expired.
     if (response.status === 401 && getIdToken)
       response = await fetchResponse(request, signal, true);
-    if (response.ok) return response;
+    // A captive portal answers any request with status 200 and an HTML page.
+    const isHtml = response.headers.get('Content-Type')?.startsWith('text/html');
+    if (response.ok && !isHtml) return response;
     const { code, message, retryAfterSeconds } = (
       await parseResponse(response, errorResponseSchema)
     ).error;

@@ -42,6 +42,18 @@ test("rejects a captive portal's HTML as an invalid response", async () => {
   });
 });
 
+test.each(['sendRequest', 'requestBytes'])(
+  '%s rejects an HTML page with status 200',
+  async (methodName) => {
+    const fetch = async () =>
+      new Response('<html>', { headers: { 'Content-Type': 'text/html; charset=utf-8' } });
+
+    await expect(
+      createApiClient({ apiUrl: '', fetch })[methodName]({ path: '/pages/1' }),
+    ).rejects.toMatchObject({ code: 'invalid_response' });
+  },
+);
+
 test('repeats a 401 once with a refreshed ID token', async () => {
   const getIdToken = async (forceRefresh) => (forceRefresh ? 'fresh' : 'expired');
   const fetch = async (_url, { headers }) =>

@@ -1,7 +1,9 @@
 import { useFormik } from 'formik';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { FieldErrors } from '@/domain/validation';
+import { createStore } from '@/utils/store';
 
 import { useAction } from './useAction';
 import { useErrorTranslation } from './useErrorTranslation';
@@ -40,6 +42,14 @@ export interface Form<Values> {
   submit(): void;
 }
 
+/** Shared by all forms, because a form's owner is above its scroll view in the component tree. */
+const blockedSubmitCount = createStore(0);
+
+/** Calls `listener` after invalid fields block any form's submit, once their errors are rendered. */
+export function subscribeToBlockedSubmit(listener: () => void): () => void {
+  return blockedSubmitCount.subscribe(listener);
+}
+
 export function useForm<Values extends object>({
   initialValues,
   validate,
@@ -57,6 +67,12 @@ export function useForm<Values extends object>({
   });
   const errorCodes = validate(formik.values);
   const isValid = areValuesValid(formik.values);
+  const isSubmitBlocked = formik.submitCount > 0 && !isValid;
+
+  const reportBlockedSubmit = useEffectEvent(() => {
+    if (isSubmitBlocked) blockedSubmitCount.setState(blockedSubmitCount.getState() + 1);
+  });
+  useEffect(() => reportBlockedSubmit(), [formik.submitCount]);
 
   function getError(name: keyof Values & string): string | undefined {
     const code = errorCodes[name];
@@ -69,7 +85,7 @@ export function useForm<Values extends object>({
     isDirty: formik.dirty,
     isValid,
     isSubmitting: submission.isRunning,
-    isSubmitBlocked: formik.submitCount > 0 && !isValid,
+    isSubmitBlocked,
     submitError: submission.error,
     setValue: (name, value) => void formik.setFieldValue(name, value, false),
     // Formik's own setValues passes the last rendered values, which loses consecutive updates.

@@ -9,18 +9,22 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  /** Android only. React Native's Text ignores this prop, so it is passed under its native name. */
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
   align,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
+      accessibilityLiveRegion={liveRegion}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useErrorTranslation } from '@/hooks/useErrorTranslation';
 
+import { Announcement } from './Announcement';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ interface BannerProps {
   trailing?: ReactNode;
 }
 
+/** A screen reader speaks it when it appears, unless its tone is `primary`. */
 export function Banner({
   tone,
   message,
@@ -35,18 +37,15 @@ export function Banner({
   trailing,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isAlert = tone !== 'primary';
   return (
     <View
       style={[styles.banner, { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] }]}
     >
+      {isAlert && <Announcement key={tone} message={title ? `${title}. ${message}` : message} />}
       <View style={styles.content}>
         <Icon name={icon} size={20} color={tone} />
-        <View
-          accessible
-          role={tone === 'primary' ? undefined : 'alert'}
-          aria-live="polite"
-          style={styles.text}
-        >
+        <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           {title ? <AppText variant="label">{title}</AppText> : null}
           <AppText variant="secondary">{message}</AppText>
         </View>
@@ -66,7 +65,9 @@ export function Banner({
 /** Explains a thrown `error`. Renders nothing while it is null. */
 export function ErrorBanner({ error }: { error: unknown }): ReactElement | null {
   const { translateError } = useErrorTranslation();
-  return error ? <Banner tone="error" message={translateError(error)} /> : null;
+  if (!error) return null;
+  const message = translateError(error);
+  return <Banner key={message} tone="error" message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -8,6 +8,7 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ModalOverlay } from './ModalOverlay';
 
 /** Open while it is mounted. */
 export function BottomSheet({
@@ -19,32 +20,23 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <View style={styles.scrim}>
-        <Pressable accessible={false} onPress={onClose} style={styles.flexible} />
-        <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.flexible}>
-              {title}
-            </AppText>
-            <Button variant="text" label={t('common.done')} onPress={onClose} />
-          </View>
-          {children}
+    <ModalOverlay onDismiss={onClose}>
+      <Pressable accessible={false} onPress={onClose} style={styles.flexible} />
+      <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" style={styles.flexible}>
+            {title}
+          </AppText>
+          <Button variant="text" label={t('common.done')} onPress={onClose} />
         </View>
+        {children}
       </View>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    scrim: { flex: 1, backgroundColor: colors.scrim },
     flexible: { flex: 1 },
     sheet: {
       paddingHorizontal: SPACING.lg,

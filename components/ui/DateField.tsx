@@ -38,7 +38,7 @@ export function DateField({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isFocused={isOpen}>
       <Touchable
         aria-label={`${fieldProps.label}, ${dateText}`}
         aria-expanded={isOpen}

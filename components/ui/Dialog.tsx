@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '@/constants/colors';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
@@ -8,6 +9,7 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconCircle, type IconName } from './Icon';
+import { ModalOverlay } from './ModalOverlay';
 
 interface DialogProps {
   icon: IconName;
@@ -16,7 +18,7 @@ interface DialogProps {
   message: string;
   /** Stacked in order, so the main action comes first. */
   actions: ButtonProps[];
-  /** Handles Android's back key. */
+  /** Handles Android's back key and VoiceOver's escape gesture. */
   onDismiss(): void;
 }
 
@@ -31,51 +33,43 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
+    <ModalOverlay
+      onDismiss={onDismiss}
+      style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <View style={styles.scrim}>
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <View style={styles.header}>
-              <IconCircle name={icon} tone={tone} size={72} />
-              <AppText role="heading" variant="title" align="center">
-                {title}
-              </AppText>
-              <AppText color="textSecondary" align="center">
-                {message}
-              </AppText>
-            </View>
-            {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
-          </ScrollView>
-        </View>
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.header}>
+            <IconCircle name={icon} tone={tone} size={72} />
+            <AppText role="heading" variant="title" align="center">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {message}
+            </AppText>
+          </View>
+          {children}
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
+        </ScrollView>
       </View>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    scrim: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.scrim,
-    },
+    overlay: { alignItems: 'center', justifyContent: 'center' },
     dialog: {
       width: '85%',
       maxWidth: 350,
-      maxHeight: '88%',
+      flexShrink: 1,
+      marginVertical: SPACING.lg,
       borderRadius: RADIUS.dialog,
       backgroundColor: colors.surface,
       boxShadow: SHADOWS.dialog,

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
 
+import { Announcement } from './Announcement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useFieldScrolling } from './useFieldScrolling';
 
 export interface FieldProps {
   label: string;
@@ -18,23 +20,20 @@ export function Field({
   label,
   hint,
   error,
+  isFocused = false,
   children,
-}: PropsWithChildren<FieldProps>): ReactElement {
+}: PropsWithChildren<FieldProps & { isFocused?: boolean }>): ReactElement {
   const styles = useStyles();
+  const scrollingProps = useFieldScrolling({ isFocused, isInvalid: Boolean(error) });
   return (
-    <View style={styles.field}>
+    <View {...scrollingProps} style={styles.field}>
       <AppText variant="label">{label}</AppText>
       {children}
       {error ? (
         <View style={styles.error}>
+          <Announcement key={error} message={`${label}: ${error}`} />
           <Icon name="error-outline" size={18} color="error" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            color="error"
-            style={styles.errorText}
-          >
+          <AppText role="alert" variant="secondary" color="error" style={styles.errorText}>
             {error}
           </AppText>
         </View>

@@ -28,7 +28,7 @@ export function FilterChip({ label, icon, isChecked, onChange }: FilterChipProps
       style={[styles.chip, isChecked && styles.checkedChip]}
     >
       <Icon name={isChecked ? 'check' : icon} size={18} color={color} />
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -38,6 +38,7 @@ export function FilterChip({ label, icon, isChecked, onChange }: FilterChipProps
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     chip: {
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.xs,
@@ -47,6 +48,7 @@ const useStyles = createStylesHook((colors) =>
       borderRadius: RADIUS.full,
       backgroundColor: colors.surface,
     },
+    label: { flexShrink: 1 },
     checkedChip: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   }),
 );

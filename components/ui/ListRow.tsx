@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -23,6 +23,11 @@ interface ListRowProps {
   onPress?(): void;
 }
 
+/** Large text gets more lines, so that a title is truncated at about the same word. */
+function getTitleLineLimit(): number {
+  return Math.ceil(2 * PixelRatio.getFontScale());
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -43,7 +48,7 @@ export function ListRow({
       {icon && <IconCircle name={icon} tone={tone} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={getTitleLineLimit()} style={styles.title}>
             {title}
           </AppText>
           {value ? (

@@ -80,7 +80,8 @@ function DocumentViewer({ uri }: { uri: string }): ReactElement {
       {position && <Toolbar position={position} zoom={zoom} onZoomChange={setZoom} />}
       {isLoading && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={colors.primary}
           style={StyleSheet.absoluteFill}

@@ -1,13 +1,25 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/contexts/ThemeContext';
+import { subscribeToBlockedSubmit } from '@/hooks/useForm';
 import type { RefreshProps } from '@/hooks/useRefresh';
 
+import { createFieldScroller, FieldScrollerContext } from './fieldScroller';
 import { ScreenHeader } from './ScreenHeader';
+
+/** The height of one field. With large text, a footer that would leave less scrolls instead. */
+const MIN_BODY_HEIGHT = 80;
 
 interface ScreenProps {
   title: string;
@@ -37,25 +49,45 @@ export function Screen({
       <ScreenHeader title={title} hasBackButton={!isTabScreen} actions={headerActions} />
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footer}
+          contentContainerStyle={[
+            styles.footerContent,
+            { paddingBottom: bottomInset + SPACING.md },
+          ]}
+        >
+          {footer}
+        </ScrollView>
       ) : null}
     </KeyboardAvoidingView>
   );
 }
 
-/** Scrolling content with the screen's gutter and a gap between its children. */
+/**
+ * Scrolling content with the screen's gutter and a gap between its children. It scrolls to the
+ * focused field, and to the first invalid field after a blocked submit.
+ */
 export function ScrollContent({
   refresh,
   children,
 }: PropsWithChildren<{ refresh?: RefreshProps }>): ReactElement {
   const styles = useStyles();
+  const [scroller] = useState(createFieldScroller);
+  useEffect(() => subscribeToBlockedSubmit(scroller.revealFirstInvalidField), [scroller]);
   return (
     <ScrollView
+      ref={(scrollView) => scroller.setScrollView(scrollView)}
       contentContainerStyle={styles.scrollContent}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => scroller.setScrollOffset(nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => scroller.setViewportHeight(nativeEvent.layout.height)}
     >
-      {children}
+      <FieldScrollerContext value={scroller}>{children}</FieldScrollerContext>
     </ScrollView>
   );
 }
@@ -63,15 +95,14 @@ export function ScrollContent({
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
-    body: { flex: 1 },
+    body: { flex: 1, minHeight: MIN_BODY_HEIGHT },
     footer: {
-      gap: SPACING.sm,
-      paddingHorizontal: SPACING.lg,
-      paddingTop: SPACING.md,
+      flexGrow: 0,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
       backgroundColor: colors.surface,
     },
+    footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
     scrollContent: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg },
   }),
 );

@@ -10,6 +10,9 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header is pinned, so a larger title would leave no space above the keyboard. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface ScreenHeaderProps {
   title: string;
   hasBackButton: boolean;
@@ -30,6 +33,7 @@ export function ScreenHeader({ title, hasBackButton, actions }: ScreenHeaderProp
         role="heading"
         variant={hasBackButton ? 'heading' : 'title'}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={[styles.title, !hasBackButton && styles.tabTitle]}
       >
         {title}

@@ -18,7 +18,7 @@ export function SubmitFooter({ form, ...buttonProps }: SubmitFooterProps): React
     <>
       <ErrorBanner error={form.submitError} />
       {form.isSubmitBlocked && (
-        <AppText aria-live="polite" variant="secondary" color="error" align="center">
+        <AppText variant="secondary" color="error" align="center">
           {t('common.fixFields')}
         </AppText>
       )}

@@ -30,7 +30,8 @@ export function SwitchRow({
       accessory={
         <Switch
           accessible
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -28,7 +28,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isFocused={isFocused}>
       <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
         {icon && <Icon name={icon} size={20} />}
         <TextInput
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  multilineInput: { minHeight: 76, textAlignVertical: 'top' },
+  // Longer text scrolls inside the input, so the caret stays above the keyboard.
+  multilineInput: { minHeight: 76, maxHeight: 132, textAlignVertical: 'top' },
 });

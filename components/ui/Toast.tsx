@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/layout';
@@ -31,6 +31,7 @@ function Toast({ tone, message, onClose }: ToastContent & { onClose(): void }): 
       style={[styles.toast, { top: insets.top + SPACING.sm, transform: [{ translateY }] }]}
     >
       <Banner
+        key={message}
         tone={tone}
         message={message}
         trailing={<IconButton icon="close" label={t('common.dismiss')} onPress={onClose} />}
@@ -44,7 +45,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

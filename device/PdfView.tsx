@@ -1,10 +1,11 @@
 import { File } from 'expo-file-system';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type { PdfErrorCode } from '@/pdfViewer/messages';
 
+import { deleteTemporaryFile } from './fileStore';
 import { type PdfViewProps, usePdfViewerBridge } from './usePdfViewerBridge';
 
 export type { PdfViewProps };
@@ -47,6 +48,26 @@ function WebKitPdfView({ uri, onLoad, onError }: PdfViewProps): ReactElement {
   return <WebView {...createWebViewProps(uri, onError)} source={{ uri }} onLoad={onLoad} />;
 }
 
+async function copyFile(sourceUri: string, destinationUri: string): Promise<void> {
+  await new File(sourceUri).copy(new File(destinationUri), { overwrite: true });
+}
+
+/** WebKit identifies a local PDF by its extension, which a cached page lacks. */
+function WebKitPdfCopyView(props: PdfViewProps): ReactElement | null {
+  const { uri } = props;
+  const copyUri = `${uri}.pdf`;
+  const [isCopied, setIsCopied] = useState(false);
+  const reportFailure = useEffectEvent(() => props.onError('pdf_viewer_failed'));
+  useEffect(() => {
+    const copying = copyFile(uri, copyUri).then(
+      () => setIsCopied(true),
+      () => reportFailure(),
+    );
+    return () => void copying.then(() => deleteTemporaryFile(copyUri));
+  }, [uri, copyUri]);
+  return isCopied ? <WebKitPdfView {...props} uri={copyUri} /> : null;
+}
+
 /**
  * Fills its parent with the zoomable pages of a PDF. Both platforms use pdf.js: Android's WebView
  * renders no PDF, and WebKit's renderer does not report a damaged or password-protected file.
@@ -55,16 +76,16 @@ export function PdfView(props: PdfViewProps): ReactElement {
   const [usesWebKitRenderer, setUsesWebKitRenderer] = useState(false);
 
   function handlePdfJsError(errorCode: PdfErrorCode): void {
-    // pdf.js needs iOS 18. WebKit renders a local PDF itself, if the extension identifies it.
-    const hasWebKitRenderer = Platform.OS === 'ios' && props.uri.endsWith('.pdf');
-    if (errorCode === 'pdf_viewer_failed' && hasWebKitRenderer) setUsesWebKitRenderer(true);
+    // pdf.js needs iOS 18. WebKit renders a local PDF itself.
+    if (errorCode === 'pdf_viewer_failed' && Platform.OS === 'ios') setUsesWebKitRenderer(true);
     else props.onError(errorCode);
   }
 
-  return usesWebKitRenderer ? (
+  if (!usesWebKitRenderer) return <PdfJsView {...props} onError={handlePdfJsError} />;
+  return props.uri.endsWith('.pdf') ? (
     <WebKitPdfView {...props} />
   ) : (
-    <PdfJsView {...props} onError={handlePdfJsError} />
+    <WebKitPdfCopyView {...props} />
   );
 }
 

@@ -20,7 +20,10 @@ export interface CameraPreviewProps {
 }
 
 export const camera: Camera = {
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+  // A request can pause the Android activity even if access is granted, which covers the screen.
+  requestPermission: async () =>
+    (await ExpoCamera.getCameraPermissionsAsync()).granted ||
+    (await ExpoCamera.requestCameraPermissionsAsync()).granted,
 };
 
 export function CameraPreview({

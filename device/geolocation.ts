@@ -1,9 +1,11 @@
 import {
   Accuracy,
   getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   type LocationObject,
+  type LocationPermissionResponse,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
@@ -35,10 +37,16 @@ function getCurrentPositionWithTimeout(): Promise<LocationObject | null> {
   });
 }
 
+/** After a grant of approximate access, another request makes Android ask for precise access. */
+async function obtainPermission(): Promise<LocationPermissionResponse> {
+  const permission = await getForegroundPermissionsAsync();
+  return permission.granted ? permission : requestForegroundPermissionsAsync();
+}
+
 async function requestPosition(): Promise<PositionResult> {
   // This check comes first, because iOS reports the permission as denied while services are off.
   if (!(await hasServicesEnabledAsync())) return { status: 'servicesOff' };
-  const permission = await requestForegroundPermissionsAsync();
+  const permission = await obtainPermission();
   if (!permission.granted) return { status: 'denied' };
 
   const position =

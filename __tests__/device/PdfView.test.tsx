@@ -6,6 +6,7 @@ import { PdfView } from '@/device/PdfView';
 const PDF_URI = 'file:///cache/return.pdf';
 const mockPostMessage = jest.fn();
 const mockDownloadAsset = jest.fn();
+const mockCopyUris = new Set();
 
 jest.mock('../../assets/pdf-viewer.html', () => 1, { virtual: true });
 jest.mock('expo-asset', () => ({
@@ -14,7 +15,13 @@ jest.mock('expo-asset', () => ({
 jest.mock('expo-file-system', () => ({
   File: function createFile(uri) {
     if (!uri.startsWith('file://')) throw new Error(`uri (${uri}) is not a file URI`);
-    return { text: async () => `text of ${uri}`, base64: async () => `base64 of ${uri}` };
+    return {
+      uri,
+      copy: async (destination) => mockCopyUris.add(destination.uri),
+      delete: () => mockCopyUris.delete(uri),
+      text: async () => `text of ${uri}`,
+      base64: async () => `base64 of ${uri}`,
+    };
   },
 }));
 jest.mock('react-native-webview', () => {
@@ -140,10 +147,28 @@ test('reports a terminated render process on Android', async () => {
 });
 
 test("uses WebKit's renderer on iOS when pdf.js cannot run", async () => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
-  await renderPdfView();
-
-  await sendViewerEvent({ type: 'error', errorCode: 'pdf_viewer_failed' });
+  await renderWebKitView(PDF_URI);
 
   expect(getWebView()).toHaveProp('source', { uri: PDF_URI });
+});
+
+async function renderWebKitView(uri) {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await renderPdfView(uri);
+  await sendViewerEvent({ type: 'error', errorCode: 'pdf_viewer_failed' });
+}
+
+test('gives WebKit a .pdf copy of a file without an extension', async () => {
+  await renderWebKitView('file:///cache/page');
+
+  expect(getWebView()).toHaveProp('source', { uri: 'file:///cache/page.pdf' });
+  expect([...mockCopyUris]).toEqual(['file:///cache/page.pdf']);
+});
+
+test('deletes the copy on unmount', async () => {
+  await renderWebKitView('file:///cache/page');
+
+  await screen.unmountAsync();
+
+  expect([...mockCopyUris]).toEqual([]);
 });

@@ -5,12 +5,15 @@ import { geolocation } from '@/device/geolocation';
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
 beforeEach(() => {
+  jest.clearAllMocks();
+  ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   ExpoLocation.hasServicesEnabledAsync.mockResolvedValue(true);
   ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   ExpoLocation.getLastKnownPositionAsync.mockResolvedValue(null);
@@ -44,6 +47,16 @@ test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }
     expect((await geolocation.getPosition()).isApproximate).toBe(true);
   },
 );
+
+test('does not request permission again after a grant of approximate access', async () => {
+  ExpoLocation.getForegroundPermissionsAsync.mockResolvedValue({
+    granted: true,
+    android: { accuracy: 'coarse' },
+  });
+
+  expect((await geolocation.getPosition()).status).toBe('located');
+  expect(ExpoLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
 
 test('returns denied without permission', async () => {
   ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });

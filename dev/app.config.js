@@ -1,4 +1,12 @@
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+const {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  extra,
+} = require('../app.config');
 
 // Native settings are omitted, because native builds are made from the repository root.
 module.exports = {
@@ -8,6 +16,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  extra,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', favicon: '../assets/logo.png' },
 };

@@ -15,7 +15,7 @@ export function createDevPlatform(): DevPlatform {
     authPersistence: getReactNativePersistence(device.secureStore),
     emulatorHost: requireSetting(
       'EXPO_PUBLIC_EMULATOR_HOST',
-      process.env.EXPO_PUBLIC_EMULATOR_HOST ?? bundleHost,
+      process.env.EXPO_PUBLIC_EMULATOR_HOST || bundleHost,
     ),
   };
 }

@@ -1,4 +1,8 @@
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -8,9 +12,18 @@ export interface ScreenPrivacy {
   protectAppSwitcher(): Promise<void>;
 }
 
+/**
+ * Android recreates the activity, and so its window, when a setting such as the font size changes.
+ * The library ignores a repeated call of preventScreenCaptureAsync, so its state is reset first.
+ */
+async function setSecureWindowFlag(): Promise<void> {
+  await allowScreenCaptureAsync();
+  await preventScreenCaptureAsync();
+}
+
 export const screenPrivacy: ScreenPrivacy = {
   protectAppSwitcher: () =>
     Platform.OS === 'ios'
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : preventScreenCaptureAsync(),
+      : setSecureWindowFlag(),
 };

@@ -1,6 +1,9 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorState } from '@/components/ui/ErrorState';
+import { ScrollContent } from '@/components/ui/Screen';
 
 interface ErrorBoundaryState {
   error: Error | null;
@@ -17,6 +20,14 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   render(): ReactNode {
     const { error } = this.state;
     if (!error) return this.props.children;
-    return <ErrorState error={error} onRetry={() => this.setState({ error: null })} />;
+    return (
+      <SafeAreaView style={styles.screen}>
+        <ScrollContent>
+          <ErrorState error={error} onRetry={() => this.setState({ error: null })} />
+        </ScrollContent>
+      </SafeAreaView>
+    );
   }
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

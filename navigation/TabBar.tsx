@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,6 +12,10 @@ import { createStylesHook } from '@/contexts/ThemeContext';
 import type { TabParamList } from './TabNavigator';
 
 const ADD_BUTTON_INDEX = 2;
+
+/** iOS has no trait for `tablist` or `tab`. Its own `tabbar` is not a valid role on Android. */
+const TAB_BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 const ICONS_BY_TAB: Record<keyof TabParamList, IconName> = {
   Home: 'home',
@@ -54,7 +58,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   });
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
+    <View
+      {...TAB_BAR_ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}
+    >
       {tabs.slice(0, ADD_BUTTON_INDEX)}
       <Touchable
         aria-label={t('capture.form.title')}

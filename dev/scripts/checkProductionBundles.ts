@@ -1,6 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getAndroidBytecodeBytes, hasAsset, MAX_ANDROID_BYTECODE_BYTES } from './exportedApp';
+
+const PDF_VIEWER_PATH = 'assets/pdf-viewer.html';
 const DEV_SOURCE_PATTERN = /^[./]*(dev|__tests__|benchmarks)\//;
 
 function listAppSources(platform: string): string[] {
@@ -35,3 +38,18 @@ for (const [bundleName, sources] of Object.entries(sourcesByBundle)) {
     throw new Error(`The ${bundleName} bundle holds ${devSources.join(', ')}`);
   console.log(`${bundleName}: ${sources.length} modules, none from dev/`);
 }
+
+for (const platform of ['ios', 'android']) {
+  if (!hasAsset(platform, PDF_VIEWER_PATH)) {
+    throw new Error(`The ${platform} export lacks the asset ${PDF_VIEWER_PATH}`);
+  }
+  console.log(`${platform}: ${PDF_VIEWER_PATH} is an asset`);
+}
+
+const bytecodeBytes = getAndroidBytecodeBytes();
+if (bytecodeBytes > MAX_ANDROID_BYTECODE_BYTES) {
+  throw new Error(
+    `The Android bytecode (${bytecodeBytes} bytes) exceeds ${MAX_ANDROID_BYTECODE_BYTES} bytes`,
+  );
+}
+console.log(`android: ${bytecodeBytes} of ${MAX_ANDROID_BYTECODE_BYTES} bytes of bytecode`);

@@ -52,7 +52,7 @@ export async function startUserServices(
   const queryClient = createQueryClient();
   const stopQueryPersistence = await startQueryPersistence(
     queryClient,
-    createQueryStorage(device.keyValueStore, user.id),
+    createQueryStorage(device, user.id),
   );
   const itemServices = await startItemServices(dependencies, {
     userId: user.id,
@@ -75,6 +75,6 @@ export async function startUserServices(
 
 /** Removes what can be downloaded again. The upload queue, the drafts and their pages stay. */
 export async function clearUserCaches(device: DeviceAdapters, userId: string): Promise<void> {
-  await createQueryStorage(device.keyValueStore, userId).removeAllRecords();
+  await createQueryStorage(device, userId).records.removeAllRecords();
   await device.cacheFiles.deleteDirectory(getUserPath(userId));
 }

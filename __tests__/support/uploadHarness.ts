@@ -35,7 +35,7 @@ export async function startUploadHarness({ isOnline = true } = {}) {
 
   async function startServices() {
     const queryClient = new QueryClient();
-    await startQueryPersistence(queryClient, createQueryStorage(device.keyValueStore, 'user'));
+    await startQueryPersistence(queryClient, createQueryStorage(device, 'user'));
     const services = await startItemServices(
       { device, clock: createFakeClock(), createMediaStore: () => backend.client },
       { userId: 'user', queryClient, itemRepository: backend.client },

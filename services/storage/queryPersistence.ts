@@ -1,11 +1,12 @@
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { hashKey } from '@tanstack/react-query';
 
-import type { KeyValueStore } from '@/device/keyValueStore';
+import type { DeviceAdapters } from '@/device/adapters';
 import { z } from '@/domain/zod';
 import { reportError } from '@/services/appError';
 import { createTaskQueue } from '@/utils/taskQueue';
 
+import { createFileKeyValueStore } from './fileKeyValueStore';
 import { createRecordStorage, type RecordStorage } from './recordStorage';
 import { getUserPath } from './userPath';
 
@@ -27,24 +28,40 @@ export function createPersistedKey(...parts: unknown[]): QueryKey {
   return [PERSISTED_KEY_PREFIX, ...parts];
 }
 
+interface QueryStorage {
+  records: RecordStorage<StoredQuery>;
+  /** For queries above `MAX_QUERY_BYTES`. The system may purge these files when the disk is full. */
+  fileRecords: RecordStorage<StoredQuery>;
+}
+
 export function createQueryStorage(
-  store: KeyValueStore,
+  { keyValueStore, cacheFiles }: Pick<DeviceAdapters, 'keyValueStore' | 'cacheFiles'>,
   userId: string,
-): RecordStorage<StoredQuery> {
-  return createRecordStorage(store, getUserPath(userId, 'queries'), storedQuerySchema);
+): QueryStorage {
+  const path = getUserPath(userId, 'queries');
+  const fileStore = createFileKeyValueStore(cacheFiles, path);
+  return {
+    records: createRecordStorage(keyValueStore, path, storedQuerySchema),
+    fileRecords: createRecordStorage(fileStore, path, storedQuerySchema),
+  };
+}
+
+function toFileRecordId(queryHash: string): string {
+  return queryHash.replace(/\W/g, '_');
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** Keeps only the first page of a paginated query. */
+export function selectFirstPage<Page>(data: InfiniteData<Page>): InfiniteData<Page> {
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 function toStoredQuery({ queryKey, state: { data, dataUpdatedAt } }: Query): StoredQuery {
   return {
     queryKey,
-    data: isInfiniteData(data)
-      ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-      : data,
+    data: isInfiniteData(data) ? selectFirstPage(data) : data,
     updatedAtMs: dataUpdatedAt,
   };
 }
@@ -59,22 +76,27 @@ function countBytes(storedQuery: StoredQuery): number {
  */
 export async function startQueryPersistence(
   queryClient: QueryClient,
-  storage: RecordStorage<StoredQuery>,
+  { records, fileRecords }: QueryStorage,
 ): Promise<() => Promise<void>> {
   const enqueueTask = createTaskQueue();
   /** Ordered from the least to the most recently written query. */
   const byteCountsByHash = new Map<string, number>();
 
-  async function removeQuery(queryHash: string): Promise<void> {
+  async function removeRecord(queryHash: string): Promise<void> {
     byteCountsByHash.delete(queryHash);
-    await storage.removeRecord(queryHash);
+    await records.removeRecord(queryHash);
+  }
+
+  async function removeQuery(queryHash: string): Promise<void> {
+    await removeRecord(queryHash);
+    await fileRecords.removeRecord(toFileRecordId(queryHash));
   }
 
   async function evictOldestQueries(): Promise<void> {
     let totalBytes = [...byteCountsByHash.values()].reduce((sum, byteCount) => sum + byteCount, 0);
     for (const [queryHash, byteCount] of byteCountsByHash) {
       if (totalBytes <= MAX_CACHE_BYTES) return;
-      await removeQuery(queryHash);
+      await removeRecord(queryHash);
       totalBytes -= byteCount;
     }
   }
@@ -82,22 +104,30 @@ export async function startQueryPersistence(
   async function storeQuery(query: Query): Promise<void> {
     const storedQuery = toStoredQuery(query);
     const byteCount = countBytes(storedQuery);
-    if (byteCount > MAX_QUERY_BYTES) return removeQuery(query.queryHash);
+    const fileRecordId = toFileRecordId(query.queryHash);
+    if (byteCount > MAX_QUERY_BYTES) {
+      await fileRecords.writeRecord(fileRecordId, storedQuery);
+      return removeRecord(query.queryHash);
+    }
     byteCountsByHash.delete(query.queryHash);
     byteCountsByHash.set(query.queryHash, byteCount);
     await evictOldestQueries();
-    await storage.writeRecord(query.queryHash, storedQuery);
+    await records.writeRecord(query.queryHash, storedQuery);
+    await fileRecords.removeRecord(fileRecordId);
   }
 
-  const storedQueries = await storage.readAllRecords();
+  function restoreQuery({ queryKey, data, updatedAtMs }: StoredQuery): void {
+    queryClient.setQueryData(queryKey, data, { updatedAt: updatedAtMs });
+  }
+
+  const storedQueries = await records.readAllRecords();
   for (const storedQuery of storedQueries.sort(
     (first, second) => first.updatedAtMs - second.updatedAtMs,
   )) {
-    queryClient.setQueryData(storedQuery.queryKey, storedQuery.data, {
-      updatedAt: storedQuery.updatedAtMs,
-    });
+    restoreQuery(storedQuery);
     byteCountsByHash.set(hashKey(storedQuery.queryKey), countBytes(storedQuery));
   }
+  for (const storedQuery of await fileRecords.readAllRecords()) restoreQuery(storedQuery);
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;

@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { QueryClient } from '@tanstack/react-query';
 
+import { createFakeFileStore } from '@/dev/fakes/fakeFileStore';
 import { createFakeKeyValueStore } from '@/dev/fakes/fakeKeyValueStore';
 import {
   createPersistedKey,
@@ -10,19 +13,23 @@ import {
 } from '@/services/storage/queryPersistence';
 
 const queryKey = createPersistedKey('card');
+const OVERSIZED_DATA = 'ñ'.repeat(MAX_QUERY_BYTES / 2);
 
 /** Runs `changeCache` as user-1, and returns the client that `restoredUserId` gets after a restart. */
 async function restoreQueryClient(changeCache, restoredUserId = 'user-1') {
-  const store = createFakeKeyValueStore();
+  const device = {
+    keyValueStore: createFakeKeyValueStore(),
+    cacheFiles: createFakeFileStore('cache'),
+  };
   const queryClient = new QueryClient();
   const stopPersistence = await startQueryPersistence(
     queryClient,
-    createQueryStorage(store, 'user-1'),
+    createQueryStorage(device, 'user-1'),
   );
-  await changeCache(queryClient);
+  await changeCache(queryClient, device);
   await stopPersistence();
   const restoredClient = new QueryClient();
-  await startQueryPersistence(restoredClient, createQueryStorage(store, restoredUserId));
+  await startQueryPersistence(restoredClient, createQueryStorage(device, restoredUserId));
   return restoredClient;
 }
 
@@ -78,12 +85,40 @@ test('stores only the first page of a paginated query', async () => {
   expect(restoredClient.getQueryData(queryKey)).toEqual({ pages: [1], pageParams: [null] });
 });
 
-test('does not store a query whose UTF-8 size exceeds MAX_QUERY_BYTES', async () => {
-  const restoredClient = await restoreQueryClient((client) =>
-    client.setQueryData(queryKey, 'ñ'.repeat(MAX_QUERY_BYTES / 2)),
-  );
+test('restores a query whose UTF-8 size exceeds MAX_QUERY_BYTES without the key-value store', async () => {
+  const restoredClient = await restoreQueryClient((client, device) => {
+    device.keyValueStore.setItem = () => Promise.reject(new Error('The value is too large'));
+    client.setQueryData(queryKey, OVERSIZED_DATA);
+  });
+
+  expect(restoredClient.getQueryData(queryKey)).toBe(OVERSIZED_DATA);
+});
+
+test('restores the latest data of a query that is no longer oversized', async () => {
+  const restoredClient = await restoreQueryClient(async (client) => {
+    client.setQueryData(queryKey, OVERSIZED_DATA);
+    await setImmediate();
+    client.setQueryData(queryKey, 5);
+  });
+
+  expect(restoredClient.getQueryData(queryKey)).toBe(5);
+});
+
+test('removes the file of a removed oversized query', async () => {
+  const restoredClient = await restoreQueryClient((client) => {
+    client.setQueryData(queryKey, OVERSIZED_DATA);
+    client.removeQueries({ queryKey });
+  });
 
   expect(restoredClient.getQueryData(queryKey)).toBeUndefined();
+});
+
+test('ignores the temporary file of an interrupted write', async () => {
+  const restoredClient = await restoreQueryClient((_client, { cacheFiles }) =>
+    cacheFiles.writeBytes('users/user-1/queries/items.json.1.tmp', Buffer.from('{"schema')),
+  );
+
+  expect(restoredClient.getQueriesData({})).toEqual([]);
 });
 
 test('evicts the oldest query when the total exceeds MAX_CACHE_BYTES', async () => {

@@ -42,7 +42,7 @@ export async function startUserServices(
   user: SessionUser,
   onUnauthenticated?: () => void,
 ): Promise<UserServices> {
-  const { apiUrl, fetch, auth, firestore, device } = dependencies;
+  const { apiUrl, fetch, auth, firestore, device, clock } = dependencies;
   const apiClient = createApiClient({
     apiUrl,
     fetch,
@@ -58,7 +58,7 @@ export async function startUserServices(
     userId: user.id,
     apiClient,
     queryClient,
-    itemRepository: createItemRepository(firestore, apiClient, user.id),
+    itemRepository: createItemRepository(firestore, apiClient, user.id, clock),
   });
 
   return {

@@ -4,7 +4,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useUserServices } from '@/contexts/UserServicesContext';
 import { MINUTE_MS } from '@/domain/clock';
 import type { CapturedItem, StoredItem } from '@/domain/items/item';
-import { ITEMS_QUERY_KEY } from '@/services/items/itemsCache';
+import { fetchItems, ITEMS_QUERY_KEY } from '@/services/items/itemsCache';
 import { mergeQueuedItems } from '@/services/items/queueEntry';
 
 interface CapturedItems {
@@ -16,11 +16,11 @@ interface CapturedItems {
 }
 
 export function useCapturedItems(): CapturedItems {
-  const { itemRepository, uploadQueue } = useUserServices();
+  const { itemRepository, queryClient, uploadQueue } = useUserServices();
   // Only another phone changes the list without updating the cache, so it is refetched rarely.
   const query = useQuery({
     queryKey: ITEMS_QUERY_KEY,
-    queryFn: itemRepository.listItems,
+    queryFn: () => fetchItems(queryClient, itemRepository),
     staleTime: 15 * MINUTE_MS,
   });
   const entries = useSyncExternalStore(uploadQueue.subscribe, uploadQueue.getState);

@@ -2,13 +2,18 @@ import {
   collection,
   doc,
   type Firestore,
+  getCount,
   getDoc,
   getDocs,
+  type Query,
+  query,
   type QueryDocumentSnapshot,
   runTransaction,
   type Transaction,
+  where,
 } from 'firebase/firestore/lite';
 
+import { type Clock, getIsoDateTime, systemClock } from '@/domain/clock';
 import {
   deleteItemsResponseSchema,
   itemFieldsSchema,
@@ -21,9 +26,14 @@ import type { ApiClient } from '@/services/apiClient';
 import { AppError, hasErrorCode } from '@/services/appError';
 import { callFirebase } from '@/services/firebase';
 
-/** Every write is idempotent. A write to a deleted item rejects with the code `item_deleted`. */
+/**
+ * Every write is idempotent, except that it sets `updatedAt` to the time of the request. A write to a
+ * deleted item rejects with the code `item_deleted`.
+ */
 export interface ItemRepository {
   listItems(): Promise<StoredItem[]>;
+  listItemsUpdatedSince(timeMs: number): Promise<StoredItem[]>;
+  countItems(): Promise<number>;
   findItem(itemId: string): Promise<StoredItem | null>;
   storeItem(item: StoredItem): Promise<void>;
   /** Leaves the stored item's pages as they are. */
@@ -40,8 +50,14 @@ export function createItemRepository(
   firestore: Firestore,
   apiClient: ApiClient,
   userId: string,
+  clock: Clock = systemClock,
 ): ItemRepository {
   const items = collection(firestore, 'users', userId, 'items');
+
+  async function queryItems(itemQuery: Query): Promise<StoredItem[]> {
+    const { docs } = await callFirebase(() => getDocs(itemQuery));
+    return docs.map(toStoredItem);
+  }
 
   async function isItemDeleted(itemId: string): Promise<boolean> {
     const request = { path: `/items/${itemId}/status` };
@@ -58,7 +74,9 @@ export function createItemRepository(
 
     async function mergeData(transaction: Transaction): Promise<void> {
       await transaction.get(reference);
-      if (!hasFailed) transaction.set(reference, data, { merge: true });
+      // Other phones find a change by this time, so it cannot be the time of an offline edit.
+      const updatedAt = getIsoDateTime(clock);
+      if (!hasFailed) transaction.set(reference, { ...data, updatedAt }, { merge: true });
     }
 
     try {
@@ -74,10 +92,10 @@ export function createItemRepository(
   }
 
   return {
-    async listItems() {
-      const { docs } = await callFirebase(() => getDocs(items));
-      return docs.map(toStoredItem);
-    },
+    listItems: () => queryItems(items),
+    listItemsUpdatedSince: (timeMs) =>
+      queryItems(query(items, where('updatedAt', '>=', new Date(timeMs).toISOString()))),
+    countItems: async () => (await callFirebase(() => getCount(items))).data().count,
 
     async findItem(itemId) {
       const snapshot = await callFirebase(() => getDoc(doc(items, itemId)));
@@ -85,8 +103,7 @@ export function createItemRepository(
     },
 
     storeItem: ({ id, ...data }) => writeItem(id, data),
-    updateItemFields: (item) =>
-      writeItem(item.id, { ...itemFieldsSchema.parse(item), updatedAt: item.updatedAt }),
+    updateItemFields: (item) => writeItem(item.id, itemFieldsSchema.parse(item)),
     deleteItem: (itemId) => apiClient.sendRequest({ method: 'DELETE', path: `/items/${itemId}` }),
 
     async deleteAllItems() {

@@ -1,9 +1,31 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { DAY_MS } from '@/domain/clock';
 import type { StoredItem } from '@/domain/items/item';
 import { createPersistedKey } from '@/services/storage/queryPersistence';
 
+import type { ItemRepository } from './itemRepository';
+
 export const ITEMS_QUERY_KEY = createPersistedKey('items');
+
+/** The tolerated difference between the clocks of a user's phones. */
+export const MAX_CLOCK_SKEW_MS = 2 * DAY_MS;
+
+/** Returns the server's items. With a cached list, it downloads only those that changed. */
+export async function fetchItems(
+  queryClient: QueryClient,
+  itemRepository: ItemRepository,
+): Promise<StoredItem[]> {
+  const state = queryClient.getQueryState<StoredItem[]>(ITEMS_QUERY_KEY);
+  if (!state?.data || state.dataUpdatedAt === 0) return itemRepository.listItems();
+  const [changedItems, itemCount] = await Promise.all([
+    itemRepository.listItemsUpdatedSince(state.dataUpdatedAt - MAX_CLOCK_SKEW_MS),
+    itemRepository.countItems(),
+  ]);
+  const itemsById = new Map([...state.data, ...changedItems].map((item) => [item.id, item]));
+  // The counts differ after a deletion on another phone, which only the whole list shows.
+  return itemsById.size === itemCount ? [...itemsById.values()] : itemRepository.listItems();
+}
 
 /** Applies a change that the server confirmed to the cached list. */
 export async function updateCachedItems(

@@ -48,5 +48,7 @@ test('updateItemFields leaves the stored pages unchanged', async () => {
     pageMimeType: 'application/pdf',
   });
 
-  expect(await repository.listItems()).toEqual([{ ...item, note: 'edited' }]);
+  expect(await repository.listItems()).toEqual([
+    { ...item, note: 'edited', updatedAt: expect.any(String) },
+  ]);
 });

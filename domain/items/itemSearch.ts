@@ -30,14 +30,18 @@ export function findMatches<Value>(index: SearchIndex<Value>, query: string): Va
     .map(({ value }) => value);
 }
 
-/** `getLabels` returns an item's translated kind and category. */
+/** `getLabels` returns an item's translated kind and category. It runs once for each such pair. */
 export function buildItemIndex(
   items: readonly CapturedItem[],
   getLabels: (item: CapturedItem) => string[],
 ): SearchIndex<CapturedItem> {
+  const labelsByKey = new Map<string, string[]>();
   return items.map((item) => {
+    const labelKey = `${item.kind}/${item.category}`;
+    const labels = labelsByKey.get(labelKey) ?? getLabels(item);
+    labelsByKey.set(labelKey, labels);
     const fields = [getItemName(item), item.note, formatItemAmount(item.amountCents), item.taxYear];
-    return { value: item, text: normalizeSearchText([...fields, ...getLabels(item)].join(' ')) };
+    return { value: item, text: normalizeSearchText([...fields, ...labels].join(' ')) };
   });
 }
 

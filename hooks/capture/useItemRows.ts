@@ -20,30 +20,44 @@ export const EMPTY_ITEM_FILTER: ItemFilter = { kind: 'all', searchText: '' };
 export type ItemListRow =
   { type: 'taxYear'; taxYear: number; totals: TotalsByKind } | { type: 'item'; item: CapturedItem };
 
-/** Returns the matching items under their tax years. The totals cover each whole year. */
-export function useItemRows(items: CapturedItem[], filter: ItemFilter): ItemListRow[] {
+function useMatchingItems(items: CapturedItem[], searchText: string): CapturedItem[] {
   const { t, formatCategory } = useItemFormatter();
-  const { kind, searchText } = useDeferredValue(filter);
-  const groups = useMemo(
+  const isSearching = searchText !== '';
+  // The index costs more than the list itself, so it is built on the first keystroke.
+  const searchIndex = useMemo(
     () =>
-      groupItemsByTaxYear(items).map(({ taxYear, items: yearItems }) => ({
-        taxYear,
-        totals: calculateTotalsByKind(yearItems),
-        searchIndex: buildItemIndex(yearItems, (item) => [
-          t(`capture.kinds.${item.kind}`),
-          formatCategory(item),
-        ]),
-      })),
-    [items, t, formatCategory],
+      isSearching
+        ? buildItemIndex(items, (item) => [t(`capture.kinds.${item.kind}`), formatCategory(item)])
+        : null,
+    [isSearching, items, t, formatCategory],
   );
   return useMemo(
-    () =>
-      groups.flatMap(({ taxYear, totals, searchIndex }): ItemListRow[] => {
-        const itemRows = findMatches(searchIndex, searchText)
-          .filter((item) => kind === 'all' || item.kind === kind)
-          .map((item): ItemListRow => ({ type: 'item', item }));
-        return itemRows.length > 0 ? [{ type: 'taxYear', taxYear, totals }, ...itemRows] : [];
-      }),
-    [groups, kind, searchText],
+    () => (searchIndex ? findMatches(searchIndex, searchText) : items),
+    [items, searchIndex, searchText],
   );
+}
+
+/** Returns the matching items under their tax years. The totals cover each whole year. */
+export function useItemRows(items: CapturedItem[], filter: ItemFilter): ItemListRow[] {
+  const { kind, searchText } = useDeferredValue(filter);
+  const matchingItems = useMatchingItems(items, searchText);
+  const groups = useMemo(
+    () =>
+      groupItemsByTaxYear(items).map((group) => ({
+        ...group,
+        totals: calculateTotalsByKind(group.items),
+      })),
+    [items],
+  );
+  return useMemo(() => {
+    const visibleItems = new Set(
+      matchingItems.filter((item) => kind === 'all' || item.kind === kind),
+    );
+    return groups.flatMap(({ taxYear, totals, items: yearItems }): ItemListRow[] => {
+      const itemRows = yearItems
+        .filter((item) => visibleItems.has(item))
+        .map((item): ItemListRow => ({ type: 'item', item }));
+      return itemRows.length > 0 ? [{ type: 'taxYear', taxYear, totals }, ...itemRows] : [];
+    });
+  }, [groups, kind, matchingItems]);
 }

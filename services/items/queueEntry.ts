@@ -51,6 +51,15 @@ function toSavedItem({ pageIds, ...metadata }: StoredItem): CapturedItem {
   };
 }
 
+const savedItemsByStoredItem = new WeakMap<StoredItem, CapturedItem>();
+
+/** Memoized, because every mounted consumer merges the whole list on each change of the queue. */
+function getSavedItem(storedItem: StoredItem): CapturedItem {
+  const savedItem = savedItemsByStoredItem.get(storedItem) ?? toSavedItem(storedItem);
+  savedItemsByStoredItem.set(storedItem, savedItem);
+  return savedItem;
+}
+
 function toQueuedItem(entry: QueueEntry, { item, pages }: ItemWrite): CapturedItem {
   return {
     ...item,
@@ -66,7 +75,7 @@ export function mergeQueuedItems(
   storedItems: readonly StoredItem[],
   entries: readonly QueueEntry[],
 ): CapturedItem[] {
-  const itemsById = new Map(storedItems.map((item) => [item.id, toSavedItem(item)]));
+  const itemsById = new Map(storedItems.map((item) => [item.id, getSavedItem(item)]));
   for (const entry of entries) {
     if (entry.change.type === 'delete') itemsById.delete(entry.itemId);
     else itemsById.set(entry.itemId, toQueuedItem(entry, entry.change));

@@ -1,10 +1,12 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/constants/layout';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useDependencies } from '@/contexts/DependenciesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export interface MenuAction {
@@ -19,9 +21,19 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const { showActionSheetWithOptions } = useActionSheet();
+  const { nativeControls } = useDependencies().device;
+  const isOpenRef = useRef(false);
+  // The iOS sheet would stay above the lock screen. Dismissing a closed sheet logs a warning.
+  useEffect(
+    () => () => {
+      if (isOpenRef.current) nativeControls.dismissActionSheet();
+    },
+    [nativeControls],
+  );
 
   return (title, actions) => {
     Keyboard.dismiss();
+    isOpenRef.current = true;
     showActionSheetWithOptions(
       {
         title,
@@ -42,7 +54,10 @@ export function useActionMenu(): (title: string, actions: MenuAction[]) => void 
           backgroundColor: colors.surface,
         },
       },
-      (selectedIndex = actions.length) => actions[selectedIndex]?.onPress(),
+      (selectedIndex = actions.length) => {
+        isOpenRef.current = false;
+        actions[selectedIndex]?.onPress();
+      },
     );
   };
 }

@@ -1,10 +1,9 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { PrivacyCover } from '@/components/auth/PrivacyCover';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { ToastProvider } from '@/components/ui/Toast';
-import { useDependencies } from '@/contexts/DependenciesContext';
 import { useBiometricMirror } from '@/hooks/auth/useBiometricMirror';
 import { EnableBiometricsScreen } from '@/screens/auth/EnableBiometricsScreen';
 
@@ -16,8 +15,6 @@ export function ActiveSessionNavigator({
 }: {
   isBiometricOfferOpen: boolean;
 }): ReactElement {
-  const { nativeControls } = useDependencies().device;
-  useEffect(() => () => nativeControls.dismissActionSheet(), [nativeControls]);
   useBiometricMirror();
   return (
     <>

@@ -49,6 +49,7 @@ function ProfileForm({ profile }: { profile: Profile | null }): ReactElement {
             hint={t('settings.profile.homeZipHint')}
             icon="place"
             inputMode="numeric"
+            returnKeyType="done"
             autoComplete="postal-code"
           />
         </Panel>

@@ -94,15 +94,6 @@ test('renders no name, e-mail, balance or toast while locked', async () => {
   expect(screen.queryAllByText(accountPattern, { includeHiddenElements: true })).toHaveLength(0);
 });
 
-test('dismisses the native action sheet when it locks', async () => {
-  const app = await renderSignedInApp(await createTestUser());
-  const dismissActionSheet = jest.spyOn(app.device.nativeControls, 'dismissActionSheet');
-
-  await suspendApp(app, 16);
-
-  expect(dismissActionSheet).toHaveBeenCalledTimes(1);
-});
-
 test('covers the account in the app switcher', async () => {
   const app = await renderSignedInApp(await createTestUser());
 

@@ -1,4 +1,4 @@
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Roboto_400Regular',
   medium: 'Roboto_500Medium',
   semibold: 'Roboto_600SemiBold',

@@ -14,10 +14,6 @@ export function validateOptionalText(text: string, maxLength: number): string | 
   return text.trim().length > maxLength ? 'text_too_long' : undefined;
 }
 
-export function validateRequiredText(text: string, maxLength: number): string | undefined {
-  return text.trim() === '' ? 'required' : validateOptionalText(text, maxLength);
-}
-
 export function trimToNull(text: string): string | null {
   return text.trim() || null;
 }

@@ -61,7 +61,7 @@ export async function signInWithPassword(
 }
 
 /** Renews the ID token's `auth_time`. A wrong `password` counts toward the sign-in lockout. */
-export async function reauthenticateUser(
+async function reauthenticateUser(
   dependencies: AppDependencies,
   { id, email }: SessionUser,
   password: string,

@@ -29,6 +29,7 @@ import { useForm } from '@/hooks/useForm';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { hasErrorCode } from '@/services/appError';
 
+import { CalendarPanel } from './CalendarPanel';
 import { SlotPicker } from './SlotPicker';
 
 interface AppointmentFormValues {
@@ -125,14 +126,14 @@ export function AppointmentForm({
             onChange={(service) => form.setValue('service', service)}
           />
         </Panel>
-        <Panel>
+        <CalendarPanel>
           <SlotPicker
             officeId={office.id}
             value={values.slot}
             error={form.getError('slot')}
             onChange={(slot) => form.setValue('slot', slot)}
           />
-        </Panel>
+        </CalendarPanel>
         <Panel>
           <TextField
             {...form.getTextFieldProps('note')}

@@ -89,3 +89,22 @@ test('an imported PDF whose upload fails', async ({ preview, page }) => {
   await preview.pressRow(`${t('capture.kinds.document')}, `);
   await preview.saveScreenshot('item-detail-failed');
 });
+
+test('the camera', async ({ preview, context }) => {
+  const { t } = preview;
+  await context.grantPermissions(['camera']);
+  await openList(preview, await createTestUser());
+  await preview.pressButton(t('capture.action'));
+  await preview.pressButton(t('capture.pages.camera'));
+  await preview.findControl('button', t('capture.camera.shutter')).click({ trial: true });
+  await preview.saveScreenshot('capture-camera');
+});
+
+test('a list that fails to load, and is then offline', async ({ preview, page, context }) => {
+  await page.route(/:runQuery/, (route) => route.abort());
+  await openList(preview, await createTestUser());
+  await preview.expectText(preview.t('common.loadFailed'));
+  await preview.saveScreenshot('capture-list-error');
+  await context.setOffline(true);
+  await preview.saveScreenshot('capture-list-offline-uncached');
+});

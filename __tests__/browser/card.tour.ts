@@ -1,4 +1,12 @@
+import {
+  buildRefundDeposit,
+  buildReturnDetails,
+  buildStatusHistory,
+  DEDUCTION_DETAILS,
+} from '@/__tests__/support/testReturns';
 import { createBorrower } from '@/dev/seed/creditLines';
+import { createLinkedTestUser } from '@/dev/seed/customers';
+import { storeTestReturn } from '@/dev/seed/returns';
 import { createSampleUser } from '@/dev/seed/sampleUser';
 import { createTestUser } from '@/dev/seed/users';
 
@@ -67,4 +75,22 @@ test('the card screen of an unlinked user', async ({ preview }) => {
   await preview.openTab('Card');
   await preview.expectText(preview.t('card.notLinked.message'));
   await preview.saveScreenshot('card-unlinked');
+});
+
+test('a refund deposit that is $360 short', async ({ page, preview }) => {
+  const { t } = preview;
+  const user = await createLinkedTestUser({
+    transactions: [buildRefundDeposit({ amountCents: 3_100_00 })],
+  });
+  const statusHistory = buildStatusHistory('submitted', 'accepted', 'approved', 'refund_sent');
+  await storeTestReturn(
+    user.customerId,
+    buildReturnDetails({ ...DEDUCTION_DETAILS, statusHistory, officePhone: '(212) 555-0142' }),
+  );
+  await preview.signIn(user);
+  await preview.openTab('Taxes');
+  await preview.pressRow(t('home.taxes.returns.subtitle'));
+  await preview.pressRow(t('returns.statuses.refund_sent'));
+  await page.getByText('$360.00').first().scrollIntoViewIfNeeded();
+  await preview.saveScreenshot('card-refund-short');
 });

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express, type RequestHandler, Router } from 'express';
 
 import { registerAccountRoutes } from './account/routes';
@@ -54,7 +55,8 @@ export function createRouters(dependencies: ServerDependencies): Routers {
 export function createApi(dependencies: ServerDependencies): Express {
   const routers = createRouters(dependencies);
   const api = express().disable('x-powered-by').disable('etag');
-  api.use(setResponseHeaders, parseBody);
+  // Cloud Run does not compress responses, and users pay for mobile data.
+  api.use(compression(), setResponseHeaders, parseBody);
   api.use(routers.publicRouter);
   api.use(
     '/back-office',

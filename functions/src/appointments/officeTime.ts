@@ -16,8 +16,36 @@ const getZoneNameFormat = memoize(
   (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' }),
 );
 
+interface ZoneState {
+  offsetMs: number;
+  zoneName: string;
+}
+
+function computeZoneState(timeMs: number, timeZone: string): ZoneState {
+  const zoneNamePart = getZoneNameFormat(timeZone)
+    .formatToParts(timeMs)
+    .find((part) => part.type === 'timeZoneName');
+  return {
+    offsetMs: tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS,
+    zoneName: zoneNamePart!.value,
+  };
+}
+
+/** Returns the state at the start of a UTC day, counted from the Unix epoch. */
+const getDayStartState = memoize((timeZone) =>
+  memoize((epochDay) => computeZoneState(Number(epochDay) * DAY_MS, timeZone)),
+);
+
+/** Intl is slow, so it is called for each instant only on a day when the offset changes. */
+function getZoneState(timeMs: number, timeZone: string): ZoneState {
+  const epochDay = Math.floor(timeMs / DAY_MS);
+  const dayStart = getDayStartState(timeZone)(String(epochDay));
+  const dayEnd = getDayStartState(timeZone)(String(epochDay + 1));
+  return dayStart.offsetMs === dayEnd.offsetMs ? dayStart : computeZoneState(timeMs, timeZone);
+}
+
 function getOffsetMs(timeMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
+  return getZoneState(timeMs, timeZone).offsetMs;
 }
 
 function toLocalMs(timeMs: number, timeZone: string): number {
@@ -35,10 +63,7 @@ function toInstantMs(localMs: number, timeZone: string): number | null {
 export function toSlotTime(start: string, timeZone: string): SlotTime {
   const startMs = Date.parse(start);
   const localStart = new Date(toLocalMs(startMs, timeZone)).toISOString().slice(0, 16);
-  const zoneNamePart = getZoneNameFormat(timeZone)
-    .formatToParts(startMs)
-    .find((part) => part.type === 'timeZoneName');
-  return { start, localStart, zoneName: zoneNamePart!.value };
+  return { start, localStart, zoneName: getZoneState(startMs, timeZone).zoneName };
 }
 
 function listStartMinutes({ openMinute, closeMinute }: OpeningPeriod): number[] {

@@ -71,12 +71,15 @@ test('unlocks by biometrics offline, before Firebase Auth has started', async ()
   await screen.findByText('$123.45');
   await setNetworkState(app, false);
   const { getItem } = app.device.secureStore;
+  let startAuth;
+  const authStart = new Promise((resolve) => (startAuth = resolve));
   app.device.secureStore.getItem = (key) =>
-    key.startsWith('firebase:') ? new Promise(() => undefined) : getItem(key);
+    key.startsWith('firebase:') ? authStart.then(() => getItem(key)) : getItem(key);
 
   await restartSignedInApp(app);
 
   expect(screen.getByText('$123.45')).toBeOnTheScreen();
+  startAuth();
 });
 
 test('renders no name, e-mail, balance or toast while locked', async () => {

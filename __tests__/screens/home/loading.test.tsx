@@ -36,7 +36,7 @@ async function createStaleCache(keyPart) {
   const user = await createCustomer();
   const app = await renderSignedInApp(user);
   await findFigures();
-  const storage = createQueryStorage(app.device.keyValueStore, user.id);
+  const storage = createQueryStorage(app.device, user.id).records;
   for (const query of await storage.readAllRecords()) {
     if (!query.queryKey.includes(keyPart)) continue;
     await storage.writeRecord(JSON.stringify(query.queryKey), {

@@ -6,7 +6,7 @@ async function runBrowserTests(): Promise<void> {
   await build(DEV_FUNCTIONS_BUILD_OPTIONS);
   process.exitCode = await runWithEmulators(
     ['auth', 'firestore', 'functions'],
-    '(cd dev && expo export --platform web --no-minify) && playwright test',
+    '(cd dev && expo export --clear --platform web --no-minify) && playwright test',
   );
 }
 

@@ -46,6 +46,8 @@ function createPhoneProject(platform, directories) {
 module.exports = {
   globalSetup: '<rootDir>/__tests__/support/startSharedApi.js',
   testTimeout: 60_000,
+  // A worker's heap grows with each rendered-app file, and a large heap makes it slow to exit.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedSettings,

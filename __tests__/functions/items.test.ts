@@ -23,7 +23,11 @@ async function setUpStoredItem() {
     const collections = await Promise.all(
       paths.map((path) => firestore.doc(path).listCollections()),
     );
-    return collections.flat().map(({ id }) => id);
+    // A lock holds only a version number.
+    return collections
+      .flat()
+      .map(({ id }) => id)
+      .filter((id) => id !== 'locks');
   }
 
   return { api, user, item, client: api.createUserClient(user), listCollectionIds };

@@ -7,14 +7,10 @@ import { DAY_MS, HOUR_MS } from '@/domain/clock';
 import { runLimitedAttempt } from '@/functions/src/attempts/attemptLimiter';
 import type { FirebaseDependencies } from '@/functions/src/dependencies';
 import { HttpError } from '@/functions/src/http/httpError';
+import { commitUserBatch } from '@/functions/src/storage/commitUserBatch';
 import { computeSha256 } from '@/functions/src/storage/hash';
 
-import {
-  createLinkedCustomerQuery,
-  findCardholderCustomer,
-  getCustomer,
-  getCustomers,
-} from './customers';
+import { findCardholderCustomer, findLinkedCustomer, getCustomer, getCustomers } from './customers';
 
 const LINK_CODE_LIFETIME_MS = 7 * DAY_MS;
 
@@ -74,14 +70,13 @@ function redeemLinkCode(
   code: string,
 ): Promise<boolean> {
   const codeQuery = getLinkCodes(firestore).where('codeHash', '==', hashLinkCode(code)).limit(1);
-  return firestore.runTransaction(async (transaction) => {
-    const [linkCode] = (await transaction.get(codeQuery)).docs;
+  return commitUserBatch(firestore, userId, 'link', async (batch) => {
+    const [linkCode] = (await codeQuery.get()).docs;
     if (!linkCode) return false;
     const { isRedeemed, expiresAtMs } = linkCode.data();
     if (isRedeemed || expiresAtMs <= clock.getTimeMs()) return false;
 
-    const [linkedCustomer] = (await transaction.get(createLinkedCustomerQuery(firestore, userId)))
-      .docs;
+    const linkedCustomer = await findLinkedCustomer(firestore, userId);
     if (linkedCustomer && linkedCustomer.id !== linkCode.id) {
       throw new HttpError(
         409,
@@ -89,10 +84,10 @@ function redeemLinkCode(
         `userId (${userId}) is linked to another customer`,
       );
     }
-    transaction.update(getCustomers(firestore).doc(linkCode.id), {
+    batch.update(getCustomers(firestore).doc(linkCode.id), {
       link: { userId, role: 'cardholder' },
     });
-    transaction.update(linkCode.ref, { isRedeemed: true });
+    batch.update(linkCode.ref, { isRedeemed: true }, { lastUpdateTime: linkCode.updateTime });
     return true;
   });
 }

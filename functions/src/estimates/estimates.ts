@@ -18,6 +18,7 @@ import {
 import { countDependents } from '@/domain/tax/taxInput';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 import { HttpError } from '@/functions/src/http/httpError';
+import { commitUserBatch } from '@/functions/src/storage/commitUserBatch';
 
 function getEstimates(firestore: Firestore, userId: string): CollectionReference<SavedEstimate> {
   return firestore.collection(`users/${userId}/estimates`) as CollectionReference<SavedEstimate>;
@@ -46,8 +47,8 @@ export async function storeEstimate(
 ): Promise<SavedEstimate> {
   const derivedFields = calculateDerivedFields(input);
   const estimates = getEstimates(firestore, userId);
-  return firestore.runTransaction(async (transaction) => {
-    const { docs: snapshots } = await transaction.get(estimates);
+  return commitUserBatch(firestore, userId, 'estimates', async (batch) => {
+    const { docs: snapshots } = await estimates.get();
     const duplicate = snapshots.find((snapshot) => hasSameInput(snapshot.data(), input));
     if (!duplicate && snapshots.length >= MAX_SAVED_ESTIMATE_COUNT) {
       throw new HttpError(
@@ -58,7 +59,7 @@ export async function storeEstimate(
     }
     const id = duplicate?.id ?? randomUUID();
     const estimate = { id, userId, ...input, ...derivedFields, createdAt: getIsoDateTime(clock) };
-    transaction.set(estimates.doc(id), estimate);
+    batch.set(estimates.doc(id), estimate);
     return estimate;
   });
 }

@@ -4,6 +4,7 @@ import { type ImageSize, STORAGE_QUOTA_BYTES } from '@/domain/items/page';
 import type { ServerDependencies } from '@/functions/src/dependencies';
 import { createNotFoundError, HttpError } from '@/functions/src/http/httpError';
 import { isItemDeleted } from '@/functions/src/items/tombstones';
+import { commitUserBatch } from '@/functions/src/storage/commitUserBatch';
 import { computeSha256 } from '@/functions/src/storage/hash';
 
 import { inspectPageContent } from './pageContent';
@@ -29,15 +30,15 @@ function getBlobId(userId: string, pageId: string): string {
 
 /** Writes `record` if it fits in the user's quota. A page that is already stored always fits. */
 function reserveStorage(
-  pages: CollectionReference<PageRecord>,
+  firestore: Firestore,
+  userId: string,
   pageId: string,
   record: PageRecord,
 ): Promise<void> {
-  return pages.firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(pages.doc(pageId))).exists) return;
-    const usage = await transaction.get(
-      pages.aggregate({ usedBytes: AggregateField.sum('byteCount') }),
-    );
+  const pages = getPages(firestore, userId);
+  return commitUserBatch(firestore, userId, 'pages', async (batch) => {
+    if ((await pages.doc(pageId).get()).exists) return;
+    const usage = await pages.aggregate({ usedBytes: AggregateField.sum('byteCount') }).get();
     const totalBytes = usage.data().usedBytes + record.byteCount;
     if (totalBytes > STORAGE_QUOTA_BYTES) {
       throw new HttpError(
@@ -46,7 +47,7 @@ function reserveStorage(
         `totalBytes (${totalBytes}) exceeds ${STORAGE_QUOTA_BYTES}`,
       );
     }
-    transaction.create(pages.doc(pageId), record);
+    batch.create(pages.doc(pageId), record);
   });
 }
 
@@ -61,7 +62,7 @@ export async function storePage(
   const pageId = computeSha256(itemId, bytes).slice(0, 32);
   // The record precedes the blob, so that deletion finds the chunks of an interrupted upload.
   const record = { itemId, mimeType, byteCount: bytes.length, ...size };
-  await reserveStorage(getPages(dependencies.firestore, userId), pageId, record);
+  await reserveStorage(dependencies.firestore, userId, pageId, record);
   await dependencies.blobStore.put(getBlobId(userId, pageId), bytes);
   // The check follows the writes: a concurrent deletion either finds the page or is found here.
   if (await isItemDeleted(dependencies, userId, itemId)) {

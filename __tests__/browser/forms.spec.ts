@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createTestJpeg } from '@/__tests__/support/testJpeg';
 import { createTestUser } from '@/dev/seed/users';
 
-import { test } from './preview';
+import { test, toJpegFile } from './preview';
 
 /** The space that a keyboard leaves on a small phone. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 320 };
@@ -34,4 +35,19 @@ test('scrolls to the first invalid field after a blocked submit', async ({ page,
   await preview.pressButton('Save');
 
   await expect(galleryButton).toBeInViewport();
+});
+
+test("shows the invalid field's whole error above the footer on a small screen", async ({
+  page,
+  preview,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await preview.chooseFiles('Gallery', [toJpegFile(createTestJpeg())]);
+  await preview.enterText('Amount', '50');
+
+  await preview.pressButton('Save');
+
+  await expect(page.getByText("Enter the charity's name.", { exact: true })).toBeInViewport({
+    ratio: 1,
+  });
 });

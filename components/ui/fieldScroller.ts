@@ -18,7 +18,7 @@ export interface FieldScroller {
   invalidFields: Set<View>;
   setScrollView(scrollView: ScrollView | null): void;
   setScrollOffset(offset: number): void;
-  /** Reveals the focused field when the viewport shrinks, as it does for the keyboard. */
+  /** When the keyboard or the footer shrinks the viewport, reveals the focused or invalid field. */
   setViewportHeight(height: number): void;
   revealFocusedField(): void;
   revealFirstInvalidField(): void;
@@ -68,7 +68,7 @@ export function createFieldScroller(): FieldScroller {
     setViewportHeight(height) {
       const hasShrunk = height < viewportHeight;
       viewportHeight = height;
-      if (hasShrunk) void revealFirstField(focusedFields);
+      if (hasShrunk) void revealFirstField(focusedFields.size > 0 ? focusedFields : invalidFields);
     },
     revealFocusedField: () => void revealFirstField(focusedFields),
     revealFirstInvalidField: () => void revealFirstField(invalidFields),
